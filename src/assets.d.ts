@@ -1,0 +1,7 @@
+/** Metro resolves an asset import to its asset registry id. */
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.css';

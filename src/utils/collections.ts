@@ -1,0 +1,27 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Groups keep the order in which their keys first occur. Hermes has no `Map.groupBy`. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+export function indexById<Item extends {id: string}>(
+  items: readonly Item[],
+): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
