@@ -1,0 +1,9 @@
+// The browser preview bundles these functions, so they cannot use `node:path`.
+
+export function getParentPath(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
