@@ -1,0 +1,77 @@
+import {applyPreservation} from './applyPreservation';
+import {KEYWORD_KINDS} from './foodTable';
+import {getKeywordKind} from './getKeywordKind';
+import {parseName, type ParsedName} from './lookupKey';
+import {findRuleByKey, getRuleIndex} from './ruleIndex';
+import type {ShelfLifeRule} from './shelfLifeRule';
+import {QUALIFIER_SUFFIX_KEYS} from './stopWords';
+import {compareTokens, tokenizeName, type Token} from './tokenizeName';
+
+/** Matches `cake`. */
+const LATIN_ONLY_PATTERN = /^[a-z]+$/;
+
+interface KeywordToken extends Token {
+  rule: ShelfLifeRule;
+}
+
+function isKeyword(token: Token): token is KeywordToken {
+  return token.rule !== null;
+}
+
+/** Drops いちご from いちご味 and カレー from カレー用, unless no keyword remains. */
+function selectUnqualifiedKeywords(tokens: Token[]): KeywordToken[] {
+  const suffixes = tokens.filter(({key}) => QUALIFIER_SUFFIX_KEYS.has(key));
+  const keywords = tokens.filter(isKeyword);
+  const unqualifiedKeywords = keywords.filter(
+    keyword => !suffixes.some(suffix => suffix.start === keyword.end),
+  );
+  return unqualifiedKeywords.length > 0 ? unqualifiedKeywords : keywords;
+}
+
+function selectFirstKind(keywords: KeywordToken[]): KeywordToken[] {
+  const kinds = keywords.map(({rule}) => getKeywordKind(rule));
+  const firstKind = KEYWORD_KINDS.find(kind => kinds.includes(kind));
+  return keywords.filter(({rule}) => getKeywordKind(rule) === firstKind);
+}
+
+/** True for チョコレートケーキ, チョコレートのケーキ and "chocolate cake". */
+function isCompound(modifier: Token, head: Token, name: ParsedName): boolean {
+  if (head.start === modifier.end + 1) return name.key[modifier.end] === 'の';
+  if (head.start !== modifier.end) return false;
+  return (
+    !name.separatorOffsets.has(head.start) || LATIN_ONLY_PATTERN.test(head.key)
+  );
+}
+
+/** The head of a compound is its last word. */
+function selectHeads(
+  keywords: KeywordToken[],
+  name: ParsedName,
+): KeywordToken[] {
+  return keywords.filter(
+    keyword => !keywords.some(head => isCompound(keyword, head, name)),
+  );
+}
+
+/**
+ * Finds the rule for the product that `name` denotes. For frozen food the
+ * result is a copy whose `days` and `location` are those of the freezer.
+ */
+export function findShelfLifeRule(
+  name: string,
+  rules: ShelfLifeRule[],
+): ShelfLifeRule | null {
+  const index = getRuleIndex(rules);
+  const parsedName = parseName(name);
+  const wholeNameRule = findRuleByKey(index, parsedName.key);
+  if (wholeNameRule) return wholeNameRule;
+
+  const keywords = selectUnqualifiedKeywords(tokenizeName(parsedName, index));
+  const heads = selectHeads(selectFirstKind(keywords), parsedName);
+  const [longestHead] = heads.sort(compareTokens);
+  if (!longestHead) return null;
+  return applyPreservation(
+    longestHead.rule,
+    keywords.map(({rule}) => rule),
+  );
+}
