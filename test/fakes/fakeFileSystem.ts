@@ -19,10 +19,18 @@ export interface FakeFileSystem extends FileSystem {
   writeTemporaryFile(name: string, bytes: Uint8Array): Promise<string>;
 }
 
-/** Keeps its contents in `entries`, by path, and rejects a call that breaks a precondition. */
-export function createFakeFileSystem(
-  entries: Map<string, FileSystemEntry> = new Map(),
-): FakeFileSystem {
+interface FakeFileSystemOptions {
+  /** The contents by path, updated in place. */
+  entries?: Map<string, FileSystemEntry>;
+  /** Awaited after the entry at `path` is written or deleted. */
+  onChange?(path: string): Promise<void>;
+}
+
+/** An in-memory file system that rejects a call which breaks a precondition. */
+export function createFakeFileSystem({
+  entries = new Map(),
+  onChange,
+}: FakeFileSystemOptions = {}): FakeFileSystem {
   let temporaryFileCount = 0;
   entries.set(DATA_DIRECTORY, 'directory');
   entries.set(TEMPORARY_DIRECTORY, 'directory');
@@ -53,6 +61,7 @@ export function createFakeFileSystem(
       const parentPath = getParentPath(path);
       if (parentPath !== '') await fileSystem.createDirectory(parentPath);
       entries.set(path, 'directory');
+      await onChange?.(path);
     },
 
     async listDirectory(path: string): Promise<string[]> {
@@ -65,7 +74,9 @@ export function createFakeFileSystem(
     async deletePath(path: string): Promise<void> {
       assertAppPath(path);
       for (const entryPath of entries.keys()) {
-        if (isWithinDirectory(entryPath, path)) entries.delete(entryPath);
+        if (!isWithinDirectory(entryPath, path)) continue;
+        entries.delete(entryPath);
+        await onChange?.(entryPath);
       }
     },
 
@@ -106,6 +117,7 @@ export function createFakeFileSystem(
         throw new Error(`path must not be a directory, received ${path}`);
       }
       entries.set(path, new Uint8Array(bytes));
+      await onChange?.(path);
     },
 
     async writeText(path: string, text: string): Promise<void> {

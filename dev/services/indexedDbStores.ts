@@ -1,0 +1,4 @@
+import {createStore} from 'idb-keyval';
+
+export const databaseStore = createStore('okatte-database', 'chunks');
+export const fileStore = createStore('okatte-files', 'entries');
