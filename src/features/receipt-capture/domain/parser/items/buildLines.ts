@@ -1,0 +1,94 @@
+import {sumBy} from '../../../../../utils/collections';
+import {MAX_AMOUNT} from '../rows/row';
+import type {ParsedReceiptLine} from '../types';
+import {cleanItemNames} from './cleanItemNames';
+import {getAmount, type Item} from './item';
+import {applyInlineQuantities} from './quantity';
+
+const REDUCED_TAX_PERCENT = 8;
+const STANDARD_TAX_PERCENT = 10;
+
+/** Matches `内` (tax included) and `非` (tax exempt). */
+const NO_ADDED_TAX_MARK_PATTERN = /[内非込]/;
+
+export interface Pricing {
+  reducedTaxMarks: Set<string>;
+  isTaxAdded: boolean;
+  /** The rates that the receipt charges. */
+  taxPercents: number[];
+  /** The total, when the items are known to account for all of it. */
+  reconciledTotal: number | null;
+}
+
+function getAddedTaxPercent(
+  marks: string,
+  hasReducedTaxMark: boolean,
+  pricing: Pricing,
+): number {
+  if (!pricing.isTaxAdded || NO_ADDED_TAX_MARK_PATTERN.test(marks)) return 0;
+  if (hasReducedTaxMark) return REDUCED_TAX_PERCENT;
+  return pricing.taxPercents.length > 0
+    ? Math.max(...pricing.taxPercents)
+    : STANDARD_TAX_PERCENT;
+}
+
+function buildLine(
+  item: Item,
+  name: string,
+  pricing: Pricing,
+): ParsedReceiptLine {
+  const marks = item.label.replace(name, '') + (item.price?.marks ?? '');
+  const hasReducedTaxMark = [...marks].some(mark =>
+    pricing.reducedTaxMarks.has(mark),
+  );
+  const amount = getAmount(item);
+  // A discount larger than the item above it applies to the whole receipt.
+  const discount = item.discount <= amount ? item.discount : 0;
+  const taxPercent = getAddedTaxPercent(marks, hasReducedTaxMark, pricing);
+  const paidAmount = Math.floor(
+    ((amount - discount) * (100 + taxPercent)) / 100,
+  );
+  return {
+    text: name,
+    amount,
+    quantity: item.quantity,
+    discount,
+    paidAmount: Math.min(paidAmount, MAX_AMOUNT),
+    hasReducedTaxMark,
+  };
+}
+
+/** Rounds the running sum instead of each share, so that the shares sum to `total` exactly. */
+function scaleToTotal(
+  lines: ParsedReceiptLine[],
+  total: number,
+): ParsedReceiptLine[] {
+  const unscaledTotal = sumBy(lines, line => line.paidAmount);
+  if (unscaledTotal === 0) return lines;
+  let unscaledSum = 0;
+  let allocatedSum = 0;
+  return lines.map(line => {
+    unscaledSum += line.paidAmount;
+    const paidAmount =
+      Math.round((unscaledSum / unscaledTotal) * total) - allocatedSum;
+    allocatedSum += paidAmount;
+    return {...line, paidAmount};
+  });
+}
+
+/** Gives each priced item its clean name, its quantity and its share of what was paid. */
+export function buildLines(
+  items: Item[],
+  pricing: Pricing,
+): ParsedReceiptLine[] {
+  const pricedItems = applyInlineQuantities(
+    items.filter(item => getAmount(item) > 0),
+  );
+  const names = cleanItemNames(pricedItems.map(item => item.label));
+  const lines = pricedItems.map((item, index) =>
+    buildLine(item, names[index] ?? item.label, pricing),
+  );
+  return pricing.reconciledTotal === null
+    ? lines
+    : scaleToTotal(lines, pricing.reconciledTotal);
+}
