@@ -1,0 +1,30 @@
+import type {FoodRow} from '../foodTable';
+
+/** Categories, makers and ambiguous words, used when nothing else matches. */
+// prettier-ignore
+export const GENERIC_FOODS: FoodRow[] = [
+  ['otherVegetable', 5, 'fridge', 30, 'leafyGreen', '野菜|やさい|菜|青果|ベジタブル|リーフ|vegetable|veggie|produce'],
+  ['otherFruit', 7, 'fridge', 30, 'apple', '果物|くだもの|フルーツ|果実|柑|なし|fruit'],
+  ['otherBeans', 120, 'pantry', null, 'beans', '豆|まめ|ビーンズ|bean'],
+  ['otherUme', 120, 'fridge', null, 'jar', '梅|うめ|ume'],
+  ['otherMochi', 90, 'pantry', 180, 'riceCracker', '餅|もち|sticky rice cake'],
+  ['otherCut', 2, 'fridge', 21, 'meat', '切り落とし|切落し|切落|切り落し|きりおとし|赤身|白身|たたき|あら|加熱用|生食用|offcut'],
+  ['otherNoodles', 10, 'fridge', 30, 'noodles', '麺|めん|生麺|ゆで麺|noodle'],
+  ['otherDish', 2, 'fridge', 30, 'plate', '料理|飯|めし|汁|天|巻|巻き|盛り合わせ|盛合せ|サンド|ランチ|デリカ|とろろ|meal|lunch|dinner|deli'],
+  ['otherSmokedFood', 14, 'fridge', 30, 'bacon', '燻製|くんせい|スモーク|smoked food|smoked'],
+  ['otherDairy', 10, 'fridge', null, 'milk', '乳製品|乳|乳酸菌|メグミルク|dairy'],
+  ['otherBakery', 3, 'pantry', 30, 'bread', 'ベーカリー|ヤマザキ|山崎製パン|パスコ|フジパン|神戸屋|bakery|Pasco'],
+  ['otherDessert', 4, 'fridge', null, 'cake', 'デザート|スイーツ|洋菓子|生菓子|カスタード|dessert'],
+  ['otherSweets', 150, 'pantry', null, 'cookie', 'お菓子|菓子|おかし|おやつ|おつまみ|バニラ|うすしお|カルビー|湖池屋|コイケヤ|ブルボン|亀田|三幸|ロッテ|グリコ|不二家|東ハト|カンロ|味覚糖|ギンビス|製菓|sweets|Calbee'],
+  ['otherSeasoning', 270, 'pantry', null, 'jar', 'たれ|だれ|マヨ|味の素|キッコーマン|ミツカン|キユーピー|エバラ|ヤマサ|カゴメ|エスビー|永谷園|丸美屋|桃屋|マルコメ|はごろも|ママー|日清|condiment|dip|Ajinomoto|Kewpie'],
+  ['otherBeverage', 270, 'pantry', null, 'water', '水|お水|みず|サントリー|アサヒ|キリン|サッポロ|伊藤園|ダイドー|一番搾り|のどごし|エビス|ブレンド|モカ|water|UCC'],
+  ['otherFood', 7, 'fridge', null, 'plate', '食品|食料品|食材|food|grocery'],
+];
+
+// prettier-ignore
+export const GENERIC_GOODS: FoodRow[] = [
+  ['otherGoods', 365, 'pantry', null, 'basket', '日用品|雑貨|用品|消耗品|詰め替え|詰替|つめかえ|詰換|本体|使い捨て|の香り|無香料|抗菌|花王|ライオン|ユニチャーム|小林製薬|エステー|ダイソー|household goods|refill|disposable|scented'],
+  ['otherSupplies', 365, 'pantry', null, 'package', '袋|箱|紙|ケース|シート|ネット|カバー|ボトル|カップ|バッグ|ボックス|スプレー|ジェル|カード|ペット|フック|bag|box|sheet|spray|gel|wrap|cup|plate|bowl|glass|card|pad|bottle'],
+  ['otherUtensil', 365, 'pantry', null, 'pan', '鍋|なべ|器|機|ざる|ボウル|グラス|プレート|トレー|pot|pan|utensil'],
+  ['otherPlant', 365, 'pantry', null, 'tulip', '花|苗|種|土|plant|seed'],
+];

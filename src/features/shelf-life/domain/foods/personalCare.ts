@@ -1,0 +1,27 @@
+import type {FoodRow} from '../foodTable';
+
+// prettier-ignore
+export const PERSONAL_CARE_GOODS: FoodRow[] = [
+  ['soap', 365, 'pantry', null, 'soap', '石鹸|石けん|せっけん|石鹼|ソープ|ハンドソープ|キレイキレイ|ミューズ|カウブランド|soap|hand wash'],
+  ['bodyWash', 365, 'pantry', null, 'soap', 'ボディソープ|ボディ|ウォッシュ|ビオレ|ダヴ|body wash|shower gel|body cream|body butter|body oil|shea butter'],
+  ['shampoo', 365, 'pantry', null, 'lotion', 'シャンプー|リンス|コンディショナー|トリートメント|パンテーン|ラックス|メリット|いち髪|shampoo|conditioner'],
+  ['hairCare', 365, 'pantry', null, 'lotion', 'ヘアケア|ヘア|ヘアー|整髪|ワックス|白髪染め|育毛|ビゲン|hair care|hair|hairspray|comb'],
+  ['bathSalts', 365, 'pantry', null, 'soap', '入浴剤|入浴|バスソルト|バスクリン|バスロマン|バブ|きき湯|bath salt|bath'],
+  ['toothpaste', 365, 'pantry', null, 'toothbrush', '歯磨き粉|歯磨|歯みがき|はみがき|クリニカ|クリアクリーン|シュミテクト|システマ|オーラツー|toothpaste'],
+  ['toothbrush', 365, 'pantry', null, 'toothbrush', '歯ブラシ|はぶらし|歯間|フロス|デンタル|マウスウォッシュ|洗口液|リステリン|モンダミン|入れ歯|ポリデント|toothbrush|floss|mouthwash|dental'],
+  ['skinCare', 365, 'pantry', null, 'lotion', '化粧水|乳液|美容液|洗顔|クレンジング|メイク落とし|ローション|スキンケア|スキンミルク|保湿|フェイス|ハンドクリーム|スキンクリーム|アイクリーム|ベビーオイル|ベビーパウダー|ホホバ|馬油|ワセリン|ニベア|キュレル|肌ラボ|skin care|lotion|moisturizer|toner|serum|face|facial|hand cream|baby oil|baby powder|petroleum jelly|vaseline'],
+  ['sunscreen', 365, 'pantry', null, 'lotion', '日焼け止め|日焼止|日やけ止め|ひやけどめ|アネッサ|sunscreen|sunblock|sun cream|UV'],
+  ['cosmetics', 365, 'pantry', null, 'lipstick', '化粧品|コスメ|口紅|リップ|リップクリーム|ファンデーション|ファンデ|化粧下地|BBクリーム|マスカラ|アイシャドウ|アイライナー|アイブロウ|コンシーラー|マニキュア|ネイル|除光液|香水|あぶらとり紙|cosmetic|makeup|lipstick|lip|mascara|foundation|nail|perfume'],
+  ['deodorant', 365, 'pantry', null, 'lotion', '制汗剤|制汗|デオドラント|ギャツビー|deodorant|antiperspirant'],
+  ['razor', 365, 'pantry', null, 'scissors', 'カミソリ|剃刀|髭剃り|ひげそり|シェーバー|シェービング|替刃|替え刃|爪切り|毛抜き|razor|shaving|shaver|tweezers'],
+  ['cottonSwabs', 365, 'pantry', null, 'bandage', '綿棒|めんぼう|コットン|脱脂綿|耳かき|cotton swab|cotton|swab|q-tip'],
+  ['sanitaryProducts', 365, 'pantry', null, 'bandage', '生理用品|生理用|ナプキン|タンポン|ライナー|おりもの|ロリエ|ソフィ|パッド|sanitary pad|sanitary|napkin|tampon'],
+  ['diapers', 365, 'pantry', null, 'babyBottle', 'おむつ|紙おむつ|パンパース|メリーズ|ムーニー|マミーポコ|グーン|哺乳瓶|哺乳びん|diaper|nappy|baby bottle'],
+  ['masks', 365, 'pantry', null, 'bandage', 'マスク|不織布|mask'],
+  ['bandages', 365, 'pantry', null, 'bandage', '絆創膏|ばんそうこう|バンドエイド|キズパワーパッド|包帯|ガーゼ|湿布|サロンパス|冷えピタ|熱さまシート|アイスノン|体温計|bandage|band-aid|gauze|thermometer|ice pack'],
+  ['disinfectant', 365, 'pantry', null, 'lotion', '消毒液|消毒|除菌|エタノール|アルコールスプレー|アルコールジェル|精製水|うがい|イソジン|disinfectant|sanitizer|rubbing alcohol'],
+  ['medicine', 365, 'pantry', null, 'pill', '薬|くすり|ぐすり|医薬品|薬用|目薬|錠|軟膏|葛根湯|正露丸|胃散|バファリン|ロキソニン|パブロン|アレグラ|ビオフェルミン|オロナイン|メンソレータム|ムヒ|medicine|aspirin|ibuprofen|painkiller|pain reliever|ointment|eye drop|cough syrup|pill'],
+  ['supplements', 365, 'pantry', null, 'pill', 'サプリメント|サプリ|マルチビタミン|supplement|multivitamin|vitamins'],
+  ['contactLenses', 365, 'pantry', null, 'lotion', 'コンタクトレンズ|コンタクト|メガネ|眼鏡|contact lens'],
+  ['handWarmers', 365, 'pantry', null, 'package', 'カイロ|ホッカイロ|めぐりズム|湯たんぽ|保冷剤|ドライアイス|hand warmer'],
+];

@@ -1,0 +1,55 @@
+import type {FoodRow} from '../foodTable';
+
+/** These also name flavours, so they yield to any product: ラーメン しょうゆ. */
+// prettier-ignore
+export const BASIC_SEASONINGS: FoodRow[] = [
+  ['salt', 1095, 'pantry', null, 'salt', '塩|しお|食塩|岩塩|粗塩|あら塩|アジシオ|ソルト|salt'],
+  ['sugar', 1095, 'pantry', null, 'salt', '砂糖|さとう|上白糖|三温糖|グラニュー糖|てんさい糖|黒糖|ざらめ|氷砂糖|粉砂糖|粉糖|シュガー|コーヒーシュガー|糖|sugar'],
+  ['soySauce', 450, 'pantry', null, 'jar', 'しょうゆ|醤油|しょう油|正油|醬油|じょうゆ|刺身醤油|さしみ醤油|さしみしょうゆ|牡蠣醤油|かき醤油|soy sauce|shoyu|tamari'],
+  ['miso', 180, 'fridge', 365, 'jar', '味噌|みそ|赤だし|だし入り味噌|だし入りみそ|miso|miso paste'],
+  ['saltKoji', 180, 'fridge', null, 'jar', '塩こうじ|塩麹|塩糀|麹|糀|こうじ|shio koji'],
+  ['pepper', 730, 'pantry', null, 'salt', 'こしょう|胡椒|コショー|ペッパー|塩こしょう|塩コショー|black pepper|pepper|peppercorn'],
+  ['chili', 365, 'pantry', null, 'hotPepper', '唐辛子|とうがらし|唐がらし|七味|一味|鷹の爪|たかのつめ|チリペッパー|chili|chilli|cayenne|shichimi'],
+  ['spices', 540, 'pantry', null, 'salt', 'スパイス|香辛料|シナモン|ナツメグ|クミン|ターメリック|コリアンダー|カルダモン|クローブ|ローリエ|ローレル|オレガノ|ガラムマサラ|サフラン|八角|山椒|さんしょう|花椒|spice|cinnamon|nutmeg|cumin|turmeric|coriander|cardamom|oregano|bay leaf|paprika|saffron|allspice'],
+  ['wasabi', 240, 'pantry', null, 'herb', 'わさび|山葵|ホースラディッシュ|wasabi|horseradish'],
+  ['mustard', 240, 'pantry', null, 'jar', 'からし|辛子|芥子|マスタード|mustard'],
+  ['honey', 730, 'pantry', null, 'honey', 'はちみつ|蜂蜜|ハニー|honey'],
+  ['consomme', 365, 'pantry', null, 'jar', 'コンソメ|ブイヨン|ビーフコンソメ|チキンコンソメ|チキンブイヨン|consomme'],
+];
+
+// prettier-ignore
+export const SAUCES_AND_OILS: FoodRow[] = [
+  ['vinegar', 540, 'pantry', null, 'jar', '酢|お酢|米酢|穀物酢|黒酢|りんご酢|すし酢|ビネガー|バルサミコ|vinegar'],
+  ['mirin', 365, 'pantry', null, 'sake', 'みりん|味醂|味りん|みりん風|みりん風調味料|mirin'],
+  ['cookingSake', 365, 'pantry', null, 'sake', '料理酒|料理用酒|料理のための清酒|cooking sake'],
+  ['cookingOil', 450, 'pantry', null, 'olive', 'サラダ油|油|あぶら|オイル|キャノーラ|米油|なたね油|アマニ油|えごま油|cooking oil|oil'],
+  ['oliveOil', 450, 'pantry', null, 'olive', 'オリーブオイル|オリーブ油|エキストラバージン|olive oil'],
+  ['sesameOil', 450, 'pantry', null, 'jar', 'ごま油|胡麻油|ごまあぶら|sesame oil'],
+  ['chiliOil', 365, 'pantry', null, 'hotPepper', 'ラー油|辣油|らーゆ|chili oil'],
+  ['lard', 240, 'fridge', null, 'butter', 'ラード|ショートニング|lard|shortening'],
+  ['mayonnaise', 240, 'pantry', null, 'jar', 'マヨネーズ|キユーピーハーフ|ピュアセレクト|mayonnaise|mayo'],
+  ['ketchup', 365, 'pantry', null, 'tomato', 'ケチャップ|トマトピューレ|トマトペースト|ketchup|tomato paste|tomato puree'],
+  ['sauce', 365, 'pantry', null, 'jar', 'ソース|ウスター|中濃|とんかつソース|お好みソース|オイスターソース|デミグラス|サルサ|タバスコ|sauce|worcestershire|salsa|tabasco|sriracha|gravy'],
+  ['tartarSauce', 180, 'pantry', null, 'jar', 'タルタルソース|tartar sauce'],
+  ['pastaSauce', 300, 'pantry', null, 'spaghetti', 'パスタソース|ミートソース|トマトソース|ホワイトソース|ジェノベーゼ|pasta sauce|pesto'],
+  ['dressing', 150, 'pantry', null, 'salad', 'ドレッシング|ドレ|ごまドレ|dressing|vinaigrette'],
+  ['ponzu', 270, 'pantry', null, 'lemon', 'ポン酢|ぽんず|味ぽん|ゆずぽん|ponzu'],
+  ['noodleSoupBase', 300, 'pantry', null, 'jar', 'めんつゆ|麺つゆ|つゆ|そばつゆ|白だし|しろだし|mentsuyu|tsuyu'],
+  ['hotPotBase', 300, 'pantry', null, 'stew', '鍋つゆ|鍋スープ|鍋の素|鍋キューブ|割り下|わりした|hot pot base|soup base'],
+  ['dippingSauce', 270, 'pantry', null, 'jar', '焼肉のたれ|焼き肉のたれ|のたれ|焼肉たれ|ごまだれ|黄金の味|yakiniku sauce|marinade'],
+  ['dashi', 365, 'pantry', null, 'fish', 'だし|出汁|だしの素|ほんだし|だしパック|あごだし|dashi'],
+  ['soupStock', 365, 'pantry', null, 'jar', '鶏がらスープ|鶏ガラスープの素|がらスープ|中華だし|中華あじ|ウェイパー|味覇|シャンタン|ダシダ|香味ペースト|フォンドボー|soup stock|stock|broth|bouillon'],
+  ['chiliPaste', 365, 'pantry', null, 'hotPepper', '豆板醤|トウバンジャン|コチュジャン|甜麺醤|テンメンジャン|醤|doubanjiang|gochujang'],
+  ['fishSauce', 540, 'pantry', null, 'jar', 'ナンプラー|魚醤|ニョクマム|しょっつる|fish sauce'],
+  ['yuzuPepper', 270, 'pantry', null, 'lemon', '柚子こしょう|ゆずこしょう|柚子胡椒|ゆず胡椒|もみじおろし|yuzu kosho'],
+  ['gratedGarlic', 240, 'pantry', null, 'garlic', 'おろしにんにく|おろし生にんにく|にんにくチューブ|きざみにんにく|garlic paste'],
+  ['gratedGinger', 240, 'pantry', null, 'ginger', 'おろししょうが|おろし生姜|おろし生しょうが|しょうがチューブ|生姜チューブ|ginger paste'],
+  ['roux', 450, 'pantry', null, 'curry', 'カレールー|カレールウ|ルー|ルウ|シチューミックス|シチューの素|クリームシチュー|北海道シチュー|ハヤシ|ハッシュドビーフ|curry roux|roux'],
+  ['curryPowder', 540, 'pantry', null, 'curry', 'カレー粉|カレーパウダー|curry powder'],
+  ['seasoningMix', 300, 'pantry', null, 'jar', '料理の素|の素|のもと|調味料|シーズニング|うま味調味料|seasoning mix|seasoning|msg'],
+  ['furikake', 270, 'pantry', null, 'rice', 'ふりかけ|ゆかり|のりたま|ごま塩|お茶漬け|茶漬|茶づけ|混ぜ込み|すしのこ|すし太郎|furikake'],
+  ['jam', 365, 'pantry', null, 'jar', 'ジャム|マーマレード|ママレード|コンフィチュール|スプレッド|jam|marmalade|preserves|spread'],
+  ['peanutButter', 240, 'pantry', null, 'peanuts', 'ピーナッツバター|ピーナツバター|ピーナッツクリーム|チョコクリーム|ヌテラ|peanut butter|almond butter|nutella'],
+  ['syrup', 450, 'pantry', null, 'honey', 'シロップ|メープルシロップ|ガムシロップ|黒蜜|黒みつ|水あめ|水飴|オリゴ糖|syrup|molasses'],
+  ['sweetener', 730, 'pantry', null, 'salt', '甘味料|パルスイート|ラカント|sweetener'],
+];
