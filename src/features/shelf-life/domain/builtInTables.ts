@@ -11,32 +11,40 @@ import {
   PACKAGING_WORDS,
 } from './foods/cannedAndInstant';
 import {DAIRY_AND_EGGS, DAIRY_AND_EGG_PRODUCTS} from './foods/dairyAndEggs';
-import {DRINKS, DRINK_WORDS} from './foods/drinks';
+import {DRINKS, DRINK_WORDS, GENERIC_DRINKS} from './foods/drinks';
 import {DRIED_WORDS, DRY_GOODS, GRAINS_AND_NUTS} from './foods/dryGoods';
 import {FROZEN_FOODS, FROZEN_WORDS} from './foods/frozenFoods';
-import {FRUIT} from './foods/fruit';
+import {FRUIT, FRUIT_WORDS} from './foods/fruit';
 import {GENERIC_FOODS, GENERIC_GOODS} from './foods/genericWords';
 import {HOUSEHOLD_GOODS} from './foods/householdGoods';
-import {PROCESSED_MEATS, RAW_MEATS} from './foods/meat';
-import {DRIED_NOODLES, FRESH_NOODLES} from './foods/noodles';
+import {MEAT_WORDS, PROCESSED_MEATS, RAW_MEATS} from './foods/meat';
+import {DRIED_NOODLES, FRESH_NOODLES, NOODLE_WORDS} from './foods/noodles';
 import {PERSONAL_CARE_GOODS} from './foods/personalCare';
 import {PICKLES, PICKLING_WORDS} from './foods/pickles';
 import {COOKING_WORDS, PREPARED_DISHES} from './foods/preparedDishes';
-import {PROCESSED_SEAFOOD, RAW_SEAFOOD} from './foods/seafood';
+import {PROCESSED_SEAFOOD, RAW_SEAFOOD, SEAFOOD_WORDS} from './foods/seafood';
 import {BASIC_SEASONINGS, SAUCES_AND_OILS} from './foods/seasonings';
 import {FRESH_SWEETS, SNACKS} from './foods/snacks';
 import {SOY_FOODS} from './foods/soy';
-import {PACKAGED_VEGETABLES, VEGETABLES} from './foods/vegetables';
+import {
+  PACKAGED_VEGETABLES,
+  VEGETABLES,
+  VEGETABLE_WORDS,
+} from './foods/vegetables';
 import type {FoodTable} from './foodTable';
 
 // prettier-ignore
 export const BUILT_IN_TABLES: FoodTable[] = [
   {foodGroup: 'vegetable', keywordKind: 'ingredient', rows: VEGETABLES},
   {foodGroup: 'vegetable', keywordKind: 'product', rows: PACKAGED_VEGETABLES},
+  {foodGroup: 'vegetable', keywordKind: 'generic', rows: VEGETABLE_WORDS},
   {foodGroup: 'fruit', keywordKind: 'ingredient', rows: FRUIT},
+  {foodGroup: 'fruit', keywordKind: 'generic', rows: FRUIT_WORDS},
   {foodGroup: 'meat', keywordKind: 'rawMeatOrFish', rows: RAW_MEATS},
+  {foodGroup: 'meat', keywordKind: 'unlistedCut', rows: MEAT_WORDS},
   {foodGroup: 'processedMeat', keywordKind: 'product', rows: PROCESSED_MEATS},
   {foodGroup: 'seafood', keywordKind: 'rawMeatOrFish', rows: RAW_SEAFOOD},
+  {foodGroup: 'seafood', keywordKind: 'unlistedCut', rows: SEAFOOD_WORDS},
   {foodGroup: 'processedSeafood', keywordKind: 'product', rows: PROCESSED_SEAFOOD},
   {foodGroup: 'dairyAndEgg', keywordKind: 'ingredient', rows: DAIRY_AND_EGGS},
   {foodGroup: 'dairyAndEgg', keywordKind: 'product', rows: DAIRY_AND_EGG_PRODUCTS},
@@ -46,6 +54,7 @@ export const BUILT_IN_TABLES: FoodTable[] = [
   {foodGroup: 'bread', keywordKind: 'product', rows: BREAD},
   {foodGroup: 'noodle', keywordKind: 'product', rows: FRESH_NOODLES},
   {foodGroup: 'noodle', keywordKind: 'product', rows: DRIED_NOODLES},
+  {foodGroup: 'noodle', keywordKind: 'ingredient', rows: NOODLE_WORDS},
   {foodGroup: 'preparedDish', keywordKind: 'product', rows: PREPARED_DISHES},
   {foodGroup: 'preparedDish', keywordKind: 'ingredient', rows: COOKING_WORDS},
   {foodGroup: 'frozen', keywordKind: 'product', rows: FROZEN_FOODS},
@@ -61,6 +70,7 @@ export const BUILT_IN_TABLES: FoodTable[] = [
   {foodGroup: 'snack', keywordKind: 'product', rows: FRESH_SWEETS},
   {foodGroup: 'drink', keywordKind: 'product', rows: DRINKS},
   {foodGroup: 'drink', keywordKind: 'ingredient', rows: DRINK_WORDS},
+  {foodGroup: 'drink', keywordKind: 'generic', rows: GENERIC_DRINKS},
   {foodGroup: 'snack', keywordKind: 'brand', rows: SNACK_BRANDS},
   {foodGroup: 'frozen', keywordKind: 'brand', rows: ICE_CREAM_BRANDS},
   {foodGroup: 'cannedAndInstant', keywordKind: 'brand', rows: INSTANT_FOOD_BRANDS},

@@ -1,6 +1,6 @@
 import {applyPreservation} from './applyPreservation';
 import {KEYWORD_KINDS} from './foodTable';
-import {getKeywordKind} from './getKeywordKind';
+import {getKeywordKind, isRawMeatOrFish} from './getKeywordKind';
 import {parseName, type ParsedName} from './lookupKey';
 import {findRuleByKey, getRuleIndex} from './ruleIndex';
 import type {ShelfLifeRule} from './shelfLifeRule';
@@ -26,6 +26,28 @@ function selectUnqualifiedKeywords(tokens: Token[]): KeywordToken[] {
     keyword => !suffixes.some(suffix => suffix.start === keyword.end),
   );
   return unqualifiedKeywords.length > 0 ? unqualifiedKeywords : keywords;
+}
+
+/**
+ * Drops ソース from 鶏もも バジルソース, where a separator ends the product's name.
+ * English is exempt, because it also separates compounds: "chicken stock".
+ */
+function removeAddedSeasonings(
+  keywords: KeywordToken[],
+  name: ParsedName,
+): KeywordToken[] {
+  const dishes = keywords.filter(
+    ({rule, end}) =>
+      name.separatorOffsets.has(end) &&
+      (isRawMeatOrFish(rule) || rule.foodGroup === 'preparedDish'),
+  );
+  return keywords.filter(({rule, key, start}) => {
+    const isAddedSeasoning =
+      rule.foodGroup === 'seasoning' &&
+      !LATIN_ONLY_PATTERN.test(key) &&
+      dishes.some(dish => dish.end <= start);
+    return !isAddedSeasoning;
+  });
 }
 
 function selectFirstKind(keywords: KeywordToken[]): KeywordToken[] {
@@ -66,7 +88,11 @@ export function findShelfLifeRule(
   const wholeNameRule = findRuleByKey(index, parsedName.key);
   if (wholeNameRule) return wholeNameRule;
 
-  const keywords = selectUnqualifiedKeywords(tokenizeName(parsedName, index));
+  const tokens = tokenizeName(parsedName, index);
+  const keywords = removeAddedSeasonings(
+    selectUnqualifiedKeywords(tokens),
+    parsedName,
+  );
   const heads = selectHeads(selectFirstKind(keywords), parsedName);
   const [longestHead] = heads.sort(compareTokens);
   if (!longestHead) return null;

@@ -12,6 +12,8 @@ export const KEYWORD_KINDS = [
   'product',
   // 豚タン in 豚タン ねぎ塩
   'rawMeatOrFish',
+  // 切身 in オヒョウ切身 甘塩
+  'unlistedCut',
   // にんじん in 有機野菜 にんじん
   'ingredient',
   // 缶詰 in 国産野菜 缶詰

@@ -13,3 +13,8 @@ export function getKeywordKind(rule: ShelfLifeRule): KeywordKind {
   const defaultKind = rule.isFood ? 'product' : 'nonFood';
   return KEYWORD_KINDS_BY_FOOD_ID.get(rule.foodId) ?? defaultKind;
 }
+
+export function isRawMeatOrFish(rule: ShelfLifeRule): boolean {
+  const kind = getKeywordKind(rule);
+  return kind === 'rawMeatOrFish' || kind === 'unlistedCut';
+}

@@ -1,4 +1,4 @@
-import {getKeywordKind} from './getKeywordKind';
+import {isRawMeatOrFish} from './getKeywordKind';
 import type {ParsedName} from './lookupKey';
 import {findRuleByKey, type RuleIndex} from './ruleIndex';
 import type {ShelfLifeRule} from './shelfLifeRule';
@@ -78,7 +78,7 @@ function isInsideJapaneseWord(
   }
   // One kanji counts at the end of a compound (麦茶, not 茶碗). An animal also
   // counts at the start, because an unlisted cut follows it (豚頬).
-  const isAnimal = rule !== null && getKeywordKind(rule) === 'rawMeatOrFish';
+  const isAnimal = rule !== null && isRawMeatOrFish(rule);
   return key.length === 1 && !endsWord && !isAnimal;
 }
 

@@ -2,10 +2,12 @@ import type {FoodRow} from '../foodTable';
 
 // prettier-ignore
 export const CANNED_AND_INSTANT_FOODS: FoodRow[] = [
-  ['cannedTuna', 900, 'pantry', null, 'cannedFood', 'ツナ缶|ツナ|シーチキン|ライトツナ|まぐろ油漬|まぐろフレーク|canned tuna|tuna can'],
-  ['cannedFish', 900, 'pantry', null, 'cannedFood', 'さば缶|鯖缶|さば水煮|鯖水煮|さばの水煮|いわし缶|さんま缶|鮭缶|オイルサーディン|canned fish'],
+  ['cannedTuna', 900, 'pantry', null, 'cannedFood', 'ツナ缶|ツナ|シーチキン|ライトツナ|まぐろ油漬|まぐろフレーク|canned tuna|tuna can|tuna in oil'],
+  ['cannedFish', 900, 'pantry', null, 'cannedFood', 'さば缶|鯖缶|さば水煮|鯖水煮|さばの水煮|さんま缶|鮭缶|canned fish'],
+  ['cannedSardines', 900, 'pantry', null, 'cannedFood', 'いわし缶|オイルサーディン|canned sardine'],
   ['anchovy', 365, 'pantry', null, 'cannedFood', 'アンチョビ|anchovy'],
-  ['cannedMeat', 900, 'pantry', null, 'cannedFood', 'コンビーフ|スパム|ランチョンミート|corned beef|spam|luncheon meat'],
+  ['cannedMeat', 900, 'pantry', null, 'cannedFood', 'コンビーフ|corned beef'],
+  ['luncheonMeat', 900, 'pantry', null, 'cannedFood', 'ランチョンミート|スパム|luncheon meat|spam'],
   ['cannedTomato', 730, 'pantry', null, 'cannedFood', 'トマト缶|ホールトマト|カットトマト|ダイストマト|トマト水煮|トマトの水煮|canned tomato|diced tomato|crushed tomato'],
   ['cannedCorn', 730, 'pantry', null, 'cannedFood', 'コーン缶|ホールコーン|クリームコーン|シャキッとコーン|canned corn'],
   ['cannedFruit', 730, 'pantry', null, 'cannedFood', 'フルーツ缶|みかん缶|桃缶|パイン缶|シロップ漬|canned fruit'],
@@ -13,8 +15,10 @@ export const CANNED_AND_INSTANT_FOODS: FoodRow[] = [
   ['curry', 365, 'pantry', null, 'curry', 'カレー|カリー|レトルトカレー|ボンカレー|curry'],
   ['packagedRice', 240, 'pantry', null, 'rice', 'パックごはん|パックご飯|ごはんパック|パックライス|レトルトごはん|レトルトご飯|サトウのごはん|包装米飯|アルファ米|microwave rice'],
   ['ricePorridge', 270, 'pantry', null, 'bowl', 'おかゆ|お粥|粥|がゆ|雑炊|ぞうすい|rice porridge'],
-  ['soup', 240, 'pantry', null, 'bowl', 'スープ|カップスープ|ポタージュ|コーンスープ|ミネストローネ|クラムチャウダー|スープはるさめ|スープ春雨|soup|chowder'],
-  ['misoSoup', 150, 'pantry', null, 'bowl', '即席みそ汁|みそ汁|味噌汁|みそしる|あさげ|ゆうげ|お吸い物|お吸いもの|お吸物|instant miso soup|miso soup'],
+  ['soup', 240, 'pantry', null, 'bowl', 'スープ|カップスープ|ポタージュ|ミネストローネ|クラムチャウダー|スープはるさめ|スープ春雨|soup|chowder'],
+  ['cornSoup', 240, 'pantry', null, 'bowl', 'コーンスープ|コーンポタージュ|corn soup'],
+  ['misoSoup', 150, 'pantry', null, 'bowl', '即席みそ汁|みそ汁|味噌汁|みそしる|あさげ|ゆうげ|instant miso soup|miso soup'],
+  ['clearSoup', 270, 'pantry', null, 'bowl', 'お吸い物|お吸いもの|お吸物|clear soup'],
   ['babyFood', 365, 'pantry', null, 'babyBottle', 'ベビーフード|離乳食|baby food'],
   ['emergencyFood', 1095, 'pantry', null, 'cannedFood', '非常食|保存食|乾パン|カンパン|保存水|emergency food'],
 ];

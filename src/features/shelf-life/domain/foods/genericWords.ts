@@ -3,21 +3,16 @@ import type {FoodRow} from '../foodTable';
 /** Categories, makers and ambiguous words, used when nothing else matches. */
 // prettier-ignore
 export const GENERIC_FOODS: FoodRow[] = [
-  ['otherVegetable', 5, 'fridge', 30, 'leafyGreen', '野菜|やさい|菜|青果|ベジタブル|リーフ|vegetable|veggie|produce'],
-  ['otherFruit', 7, 'fridge', 30, 'apple', '果物|くだもの|フルーツ|果実|柑|なし|fruit'],
   ['otherBeans', 120, 'pantry', null, 'beans', '豆|まめ|ビーンズ|bean'],
   ['otherUme', 120, 'fridge', null, 'jar', '梅|うめ|ume'],
-  ['otherMochi', 90, 'pantry', 180, 'riceCracker', '餅|もち|sticky rice cake'],
   ['otherCut', 2, 'fridge', 21, 'meat', '切り落とし|切落し|切落|切り落し|きりおとし|赤身|白身|たたき|あら|加熱用|生食用|offcut'],
-  ['otherNoodles', 10, 'fridge', 30, 'noodles', '麺|めん|生麺|ゆで麺|noodle'],
-  ['otherDish', 2, 'fridge', 30, 'plate', '料理|飯|めし|汁|天|巻|巻き|盛り合わせ|盛合せ|サンド|ランチ|デリカ|とろろ|meal|lunch|dinner|deli'],
+  ['otherDish', 2, 'fridge', 30, 'plate', '料理|盛り合わせ|盛合せ|ランチ|デリカ|とろろ|meal|lunch|dinner|deli'],
   ['otherSmokedFood', 14, 'fridge', 30, 'bacon', '燻製|くんせい|スモーク|smoked food|smoked'],
-  ['otherDairy', 10, 'fridge', null, 'milk', '乳製品|乳|乳酸菌|メグミルク|dairy'],
-  ['otherBakery', 3, 'pantry', 30, 'bread', 'ベーカリー|ヤマザキ|山崎製パン|パスコ|フジパン|神戸屋|bakery|Pasco'],
+  ['otherDairy', 10, 'fridge', null, 'milk', '乳製品|乳|乳酸菌|メグミルク|低脂肪|dairy'],
+  ['otherBakery', 3, 'pantry', 30, 'bread', 'ベーカリー|ヤマザキ|山崎製パン|パスコ|フジパン|神戸屋|ロール|bakery|Pasco'],
   ['otherDessert', 4, 'fridge', null, 'cake', 'デザート|スイーツ|洋菓子|生菓子|カスタード|dessert'],
   ['otherSweets', 150, 'pantry', null, 'cookie', 'お菓子|菓子|おかし|おやつ|おつまみ|バニラ|うすしお|カルビー|湖池屋|コイケヤ|ブルボン|亀田|三幸|ロッテ|グリコ|不二家|東ハト|カンロ|味覚糖|ギンビス|製菓|sweets|Calbee'],
-  ['otherSeasoning', 270, 'pantry', null, 'jar', 'たれ|だれ|マヨ|味の素|キッコーマン|ミツカン|キユーピー|エバラ|ヤマサ|カゴメ|エスビー|永谷園|丸美屋|桃屋|マルコメ|はごろも|ママー|日清|condiment|dip|Ajinomoto|Kewpie'],
-  ['otherBeverage', 270, 'pantry', null, 'water', '水|お水|みず|サントリー|アサヒ|キリン|サッポロ|伊藤園|ダイドー|一番搾り|のどごし|エビス|ブレンド|モカ|water|UCC'],
+  ['otherSeasoning', 270, 'pantry', null, 'jar', 'たれ|だれ|マヨ|味の素|キッコーマン|ミツカン|キユーピー|エバラ|ヤマサ|カゴメ|エスビー|永谷園|丸美屋|桃屋|マルコメ|はごろも|ママー|日清|牛角|叙々苑|condiment|dip|Ajinomoto|Kewpie'],
   ['otherFood', 7, 'fridge', null, 'plate', '食品|食料品|食材|food|grocery'],
 ];
 
