@@ -25,7 +25,7 @@ export type KeywordKind = (typeof KEYWORD_KINDS)[number];
 
 /**
  * `spellings` are separated by `|`. The first one is the Japanese display name
- * and the first one in Latin letters is the English display name.
+ * and the first one without Japanese characters is the English display name.
  */
 export type FoodRow = [
   foodId: string,

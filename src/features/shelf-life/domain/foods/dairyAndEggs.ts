@@ -15,19 +15,19 @@ export const DAIRY_AND_EGGS: FoodRow[] = [
 
 // prettier-ignore
 export const DAIRY_AND_EGG_PRODUCTS: FoodRow[] = [
-  ['yogurt', 14, 'fridge', 30, 'bowl', 'ヨーグルト|ヨーグル|ブルガリア|ビヒダス|ナチュレ|ダノン|ソフール|ガセリ菌|ヨーグ|牧場の朝|yogurt|yoghurt|R-1|LG21'],
+  ['yogurt', 14, 'fridge', 30, 'bowl', 'ヨーグルト|ヨーグル|ブルガリア|ビヒダス|ナチュレ|ダノン|ソフール|ガセリ菌|ヨーグ|牧場の朝|yogurt|yoghurt|R-1|LG21|YG'],
   ['greekYogurt', 14, 'fridge', 30, 'bowl', 'ギリシャヨーグルト|パルテノ|オイコス|greek yogurt'],
   ['yogurtDrink', 14, 'fridge', null, 'milk', '飲むヨーグルト|のむヨーグルト|ヨーグルトドリンク|ジョア|ラッシー|yogurt drink|kefir'],
   ['probioticDrink', 14, 'fridge', null, 'milk', '乳酸菌飲料|ヤクルト|ピルクル|ラブレ|マミー|ミルミル|probiotic drink|yakult'],
   ['flavoredMilk', 10, 'fridge', null, 'milk', 'コーヒー牛乳|乳飲料|いちご牛乳|フルーツ牛乳|いちごオレ|バナナオレ|フルーツオレ|抹茶オレ|雪印コーヒー|flavored milk|chocolate milk'],
   ['longLifeMilk', 60, 'pantry', null, 'milk', 'ロングライフ牛乳|LL牛乳|long-life milk'],
-  ['slicedCheese', 90, 'fridge', 60, 'cheese', 'スライスチーズ|とろけるスライス|sliced cheese|cheese slice'],
+  ['slicedCheese', 90, 'fridge', null, 'cheese', 'スライスチーズ|とろけるスライス|sliced cheese|cheese slice'],
   ['shreddedCheese', 30, 'fridge', 60, 'cheese', 'ピザ用チーズ|ピザチーズ|とろけるチーズ|シュレッドチーズ|ミックスチーズ|シュレッド|shredded cheese'],
   ['portionCheese', 90, 'fridge', null, 'cheese', 'ベビーチーズ|6Pチーズ|キャンディチーズ|portion cheese|QBB'],
   ['stringCheese', 60, 'fridge', null, 'cheese', 'さけるチーズ|ストリングチーズ|string cheese'],
   ['smokedCheese', 90, 'fridge', null, 'cheese', 'スモークチーズ|smoked cheese'],
-  ['creamCheese', 45, 'fridge', 30, 'cheese', 'クリームチーズ|フィラデルフィア|cream cheese|kiri'],
-  ['camembert', 45, 'fridge', 30, 'cheese', 'カマンベール|カマンベールチーズ|ブリーチーズ|camembert|brie'],
+  ['creamCheese', 45, 'fridge', 60, 'cheese', 'クリームチーズ|フィラデルフィア|cream cheese|kiri'],
+  ['camembert', 45, 'fridge', 60, 'cheese', 'カマンベール|カマンベールチーズ|ブリーチーズ|camembert|brie'],
   ['mozzarella', 14, 'fridge', 30, 'cheese', 'モッツァレラ|モッツァレラチーズ|モツァレラ|ブッラータ|mozzarella'],
   ['freshCheese', 14, 'fridge', null, 'cheese', 'カッテージチーズ|cottage cheese'],
   ['mascarpone', 21, 'fridge', null, 'cheese', 'マスカルポーネ|mascarpone'],

@@ -19,7 +19,7 @@ export const GENERIC_FOODS: FoodRow[] = [
 // prettier-ignore
 export const GENERIC_GOODS: FoodRow[] = [
   ['otherGoods', 365, 'pantry', null, 'basket', '日用品|雑貨|用品|消耗品|詰め替え|詰替|つめかえ|詰換|本体|使い捨て|の香り|無香料|抗菌|花王|ライオン|ユニチャーム|小林製薬|エステー|ダイソー|household goods|refill|disposable|scented'],
-  ['otherSupplies', 365, 'pantry', null, 'package', '袋|箱|紙|ケース|シート|ネット|カバー|ボトル|カップ|バッグ|ボックス|スプレー|ジェル|カード|ペット|フック|bag|box|sheet|spray|gel|wrap|cup|plate|bowl|glass|card|pad|bottle'],
-  ['otherUtensil', 365, 'pantry', null, 'pan', '鍋|なべ|器|機|ざる|ボウル|グラス|プレート|トレー|pot|pan|utensil'],
+  ['otherSupplies', 365, 'pantry', null, 'package', '袋|箱|紙|シート|ネット|カバー|ボトル|カップ|バッグ|ボックス|スプレー|ジェル|カード|ペット|フック|bag|box|sheet|spray|gel|wrap|cup|plate|bowl|glass|card|pad|bottle'],
+  ['otherUtensil', 365, 'pantry', null, 'pan', '鍋|なべ|ざる|ボウル|グラス|プレート|トレー|pot|pan|utensil'],
   ['otherPlant', 365, 'pantry', null, 'tulip', '花|苗|種|土|plant|seed'],
 ];

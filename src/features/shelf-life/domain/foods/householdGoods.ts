@@ -18,6 +18,8 @@ export const HOUSEHOLD_GOODS: FoodRow[] = [
   ['tableware', 365, 'pantry', null, 'plate', '食器|皿|紙皿|コップ|紙コップ|マグカップ|茶碗|茶わん|お椀|湯呑|急須|タンブラー|ワイングラス|ビールグラス|コーヒーカップ|ティーカップ|スープカップ|スプーン|フォーク|ナイフ|tableware|mug|spoon|fork|knife|knives|cutlery|wine glass'],
   ['containers', 365, 'pantry', null, 'bento', '保存容器|タッパー|弁当箱|ランチボックス|水筒|米びつ|おかずカップ|弁当カップ|アルミカップ|製氷皿|醤油さし|しょうゆ差し|ピック|卵ケース|たまごケース|バターケース|おにぎりケース|お弁当カップ|弁当袋|弁当グッズ|ホルダー|調味料入れ|ストッカー|スープジャー|茶筒|ケーキ箱|おにぎりシート|food container|container|lunch box|bento box|tupperware|water bottle'],
   ['cookware', 365, 'pantry', null, 'pan', 'フライパン|片手鍋|両手鍋|土鍋|圧力鍋|雪平鍋|やかん|ケトル|包丁|まな板|おたま|しゃもじ|フライ返し|ピーラー|スライサー|トング|泡立て器|おろし器|焼き器|焼器|計量カップ|茶こし|缶切り|栓抜き|ケーキ型|クッキー型|おにぎり型|貝印|コーヒーミル|ペッパーミル|ティーポット|オイルポット|シリコン|シリコーン|ステンレス|魚焼きグリル|焼き網|巻きす|すり鉢|めん棒|麺棒|鍋敷き|鍋つかみ|落し蓋|タイマー|温度計|スケール|たこ焼き器|たこ焼器|オープナー|スタンド|パスタ鍋|米とぎ|frying pan|saucepan|skillet|kettle|cutting board|spatula|peeler|whisk|opener|grater|strainer'],
+  ['kitchenTool', 365, 'pantry', null, 'pan', '調理器具|器|ケース|入れ|ポット|キャニスター|ディスペンサー|スピナー|マッシャー|シェーカー|チョッパー|セパレーター|コースター|抜き型|焼き型|押し型|パン型|蓋|桶|kitchen tool|holder|dispenser|spinner|masher|shaker|slicer|cutter|chopper|squeezer|scoop|press|rack|mold|coaster|rolling pin'],
+  ['kitchenAppliance', 365, 'pantry', null, 'pan', '調理家電|機|メーカー|マシン|クッカー|サーバー|ジューサー|ブレンダー|プロセッサー|スチーマー|フライヤー|ホットプレート|ホームベーカリー|ワインセラー|kitchen appliance|appliance|machine|maker|cooker|blender|juicer|mixer|grinder|fryer|steamer|frother|processor'],
   ['dishSoap', 365, 'pantry', null, 'sponge', '食器用洗剤|台所用|キュキュット|ジョイ|チャーミー|マジカ|ヤシノミ|ママレモン|食洗機|dish soap|dishwashing|dishwasher|washing-up liquid|Magica'],
   ['detergent', 365, 'pantry', null, 'basket', '洗剤|せんざい|洗濯|洗たく|せんたく|ランドリー|部屋干し|アタック|アリエール|ボールド|ナノックス|ニュービーズ|エマール|アクロン|ウタマロ|ジェルボール|detergent|laundry|Nanox'],
   ['softener', 365, 'pantry', null, 'basket', '柔軟剤|じゅうなんざい|ソフラン|レノア|ハミング|ダウニー|ファーファ|fabric softener|softener|dryer sheet'],
@@ -43,7 +45,7 @@ export const HOUSEHOLD_GOODS: FoodRow[] = [
   ['tools', 365, 'pantry', null, 'wrench', '工具|ドライバー|ねじ|ペンチ|ペンキ|塗料|用具|道具|tool|screwdriver|screw|paint'],
   ['gardening', 365, 'pantry', null, 'tulip', '切り花|切花|生花|仏花|花束|榊|観葉植物|植木|鉢植え|プランター|培養土|肥料|園芸|球根|の苗|チューリップ|除草|cut flower|flower|bouquet|fertilizer|soil'],
   ['tobacco', 365, 'pantry', null, 'package', 'たばこ|煙草|メビウス|セブンスター|マールボロ|アイコス|テリア|tobacco|cigarette'],
-  ['toys', 365, 'pantry', null, 'teddyBear', 'おもちゃ|玩具|ぬいぐるみ|ゲーム|パズル|トランプ|風船|toy|puzzle|balloon'],
+  ['toys', 365, 'pantry', null, 'teddyBear', 'おもちゃ|玩具|ぬいぐるみ|ゲーム|パズル|トランプ|風船|キーホルダー|ストラップ|フィギュア|置物|食品サンプル|toy|puzzle|balloon'],
   ['carSupplies', 365, 'pantry', null, 'car', 'カー用品|洗車|タイヤ|ウォッシャー液|自転車|car supplies'],
   ['petSupplies', 365, 'pantry', null, 'pawPrints', 'ペット用品|ペット用|ペットフード|ペットシーツ|ペットシート|ドッグフード|ドックフード|キャットフード|キャット|猫|犬|猫用|犬用|ねこ用|いぬ用|ねこ砂|ちゅーる|モンプチ|カルカン|シーバ|銀のスプーン|ペディグリー|ロイヤルカナン|えさ|餌|金魚|肉球|ハムスター|ワンちゃん|首輪|pet supplies|pet food|dog|cat|litter|kibble|fish food|bird seed|CIAO'],
 ];

@@ -8,7 +8,7 @@ export const PICKLES: FoodRow[] = [
   ['lightPickles', 5, 'fridge', null, 'cucumber', '浅漬け|浅漬|あさづけ|一夜漬|お新香|おしんこ|千枚漬|白菜漬|asazuke'],
   ['branPickles', 5, 'fridge', null, 'cucumber', 'ぬか漬け|ぬか漬|糠漬|nukazuke'],
   ['leafPickles', 14, 'fridge', 30, 'leafyGreen', '野沢菜|広島菜|pickled greens'],
-  ['takana', 45, 'fridge', 30, 'leafyGreen', '高菜漬|高菜|たかな|takana'],
+  ['takana', 45, 'fridge', 60, 'leafyGreen', '高菜漬|高菜|たかな|takana'],
   ['fukujinzuke', 90, 'fridge', null, 'jar', '福神漬け|福神漬|ふくじんづけ|fukujinzuke'],
   ['shibazuke', 45, 'fridge', null, 'jar', 'しば漬け|しば漬|柴漬|しばづけ|きゅうりのキューちゃん|わさび漬|shibazuke'],
   ['narazuke', 90, 'fridge', null, 'jar', '奈良漬|narazuke'],

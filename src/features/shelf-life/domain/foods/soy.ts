@@ -19,7 +19,7 @@ export const SOY_FOODS: FoodRow[] = [
   ['plantMilk', 120, 'pantry', null, 'milk', 'アーモンドミルク|アーモンド効果|オーツミルク|ライスミルク|almond milk|oat milk|rice milk'],
   ['tempeh', 14, 'fridge', 90, 'beans', 'テンペ|tempeh'],
   ['simmeredBeans', 30, 'fridge', 30, 'beans', '煮豆|おまめさん|うぐいす豆|こんぶ豆|昆布豆|五目豆|simmered bean'],
-  ['steamedBeans', 60, 'pantry', 30, 'beans', '蒸し大豆|蒸し豆|サラダ豆|ミックスビーンズ|大豆水煮|大豆の水煮|水煮大豆|steamed bean'],
+  ['steamedBeans', 60, 'pantry', null, 'beans', '蒸し大豆|蒸し豆|サラダ豆|ミックスビーンズ|大豆水煮|大豆の水煮|水煮大豆|steamed bean'],
   ['konjac', 45, 'fridge', null, 'oden', 'こんにゃく|蒟蒻|板こん|玉こん|konjac|konnyaku'],
   ['sashimiKonjac', 30, 'fridge', null, 'oden', '刺身こんにゃく|さしみこんにゃく|sashimi konjac'],
   ['shirataki', 45, 'fridge', null, 'noodles', 'しらたき|白滝|糸こんにゃく|糸こん|shirataki|shirataki noodle'],

@@ -88,7 +88,8 @@ export const VEGETABLES: FoodRow[] = [
   ['bellPepper', 10, 'fridge', 30, 'bellPepper', 'パプリカ|bell pepper|red pepper|yellow pepper|sweet pepper|peppers|capsicum'],
   ['shishito', 7, 'fridge', 30, 'hotPepper', 'ししとう|獅子唐|しし唐|ししとうがらし|万願寺|万願寺とうがらし|甘長とうがらし|shishito|shishito pepper'],
   ['greenChili', 10, 'fridge', 30, 'hotPepper', '青唐辛子|青とうがらし|ハラペーニョ|green chili|jalapeno|hot pepper'],
-  ['pumpkin', 7, 'fridge', 30, 'melon', 'かぼちゃ|南瓜|パンプキン|pumpkin|kabocha|squash|spaghetti squash'],
+  ['pumpkin', 7, 'fridge', 30, 'melon', 'かぼちゃ|南瓜|パンプキン|pumpkin|kabocha|squash'],
+  ['winterSquash', 30, 'pantry', 60, 'melon', 'バターナッツかぼちゃ|バターナッツ|坊ちゃんかぼちゃ|そうめんかぼちゃ|butternut squash|butternut|winter squash|acorn squash|spaghetti squash'],
   ['zucchini', 7, 'fridge', 30, 'cucumber', 'ズッキーニ|zucchini|courgette'],
   ['bitterMelon', 7, 'fridge', 30, 'cucumber', 'ゴーヤ|にがうり|苦瓜|bitter melon|goya'],
   ['waxGourd', 10, 'fridge', 30, 'melon', '冬瓜|とうがん|へちま|wax gourd|winter melon'],
@@ -134,7 +135,7 @@ export const VEGETABLES: FoodRow[] = [
 // prettier-ignore
 export const PACKAGED_VEGETABLES: FoodRow[] = [
   ['cutVegetables', 3, 'fridge', 14, 'salad', 'カット野菜|千切りキャベツ|キャベツ千切り|キャベツの千切り|千切キャベツ|カットキャベツ|カットレタス|野菜ミックス|ミックス野菜|野菜炒めミックス|大根おろし|cut vegetable|shredded cabbage'],
-  ['boiledVegetables', 60, 'fridge', 30, 'bamboo', 'たけのこ水煮|たけのこの水煮|筍水煮|竹の子水煮|水煮たけのこ|山菜水煮|れんこん水煮|ぜんまい水煮|boiled bamboo shoot'],
+  ['boiledVegetables', 60, 'fridge', null, 'bamboo', 'たけのこ水煮|たけのこの水煮|筍水煮|竹の子水煮|水煮たけのこ|山菜水煮|れんこん水煮|ぜんまい水煮|boiled bamboo shoot'],
 ];
 
 // prettier-ignore
