@@ -10,6 +10,10 @@
     <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
-    <div id="root"><p class="loading-message">Loading the preview…</p></div>
+    <div id="root">
+      <p class="loading-message">
+        Loading the preview. The first start takes about a minute.
+      </p>
+    </div>
   </body>
 </html>

@@ -28,6 +28,8 @@ body {
 }
 
 .loading-message {
+  padding: 40px;
+  text-align: center;
   margin: auto;
   color: var(--preview-text-muted);
 }
@@ -40,6 +42,11 @@ body {
 input:focus,
 textarea:focus {
   outline: none;
+}
+
+/* In a browser, expo-checkbox nests an invisible, focusable input in the app's own control. */
+[role='checkbox'] input {
+  display: none;
 }
 
 .preview-button {

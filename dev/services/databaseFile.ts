@@ -49,7 +49,9 @@ async function readBytes(byteCount: number): Promise<Uint8Array> {
   );
   const bytes = new Uint8Array(byteCount);
   chunks.forEach((chunk, index) => {
-    if (chunk) bytes.set(chunk, index * CHUNK_BYTE_COUNT);
+    if (!chunk)
+      throw new Error(`The database chunk at index ${index} is missing`);
+    bytes.set(chunk, index * CHUNK_BYTE_COUNT);
   });
   return bytes;
 }
@@ -64,8 +66,18 @@ function isChunkEqual(
   right: Uint8Array,
   offset: number,
 ): boolean {
-  const leftChunk = left.subarray(offset, offset + CHUNK_BYTE_COUNT);
-  const rightChunk = right.subarray(offset, offset + CHUNK_BYTE_COUNT);
-  // Key comparison is the browser's only native comparison of byte arrays.
-  return indexedDB.cmp(leftChunk, rightChunk) === 0;
+  const leftWords = getChunkWords(left, offset);
+  const rightWords = getChunkWords(right, offset);
+  if (leftWords.length !== rightWords.length) return false;
+  for (let index = 0; index < leftWords.length; index += 1) {
+    if (leftWords[index] !== rightWords[index]) return false;
+  }
+  return true;
+}
+
+/** 32-bit words compare faster than bytes, and every SQLite page size is a multiple of 4. */
+function getChunkWords(bytes: Uint8Array, offset: number): Int32Array {
+  const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+  const wordCount = chunk.length / Int32Array.BYTES_PER_ELEMENT;
+  return new Int32Array(chunk.buffer, chunk.byteOffset, wordCount);
 }
