@@ -5,3 +5,8 @@ declare module '*.ttf' {
 }
 
 declare module '*.css';
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}

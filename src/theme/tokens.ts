@@ -15,6 +15,7 @@ const ACCENT_COLORS = {
   'orange-accent': '#F97316',
   'amber-accent': '#F59E0B',
   'yellow-accent': '#EAB308',
+  'checked-accent': '#0D8A7F',
   badge: '#DC2626',
   scrim: '#020617',
 };
@@ -27,6 +28,7 @@ const LIGHT_COLORS = {
   'surface-inverse': '#0F172A',
   'neutral-fill': '#EEF2F7',
   border: '#E2E8F0',
+  outline: '#8796AC',
   text: '#0F172A',
   muted: '#5B6B82',
   primary: '#0F766E',
@@ -57,6 +59,7 @@ const DARK_COLORS: ThemeColors = {
   'surface-inverse': '#1E2C45',
   'neutral-fill': '#222E44',
   border: '#26334A',
+  outline: '#64748B',
   text: '#F1F5F9',
   muted: '#9AA9BF',
   primary: '#2DD4BF',
@@ -120,3 +123,5 @@ export const RADII = {summary: 24, card: 16, control: 12};
 export const SCREEN_PADDING = 20;
 
 export const MOTION_DURATION_MS = 200;
+
+export const FLOATING_SHADOW = {boxShadow: '0 6px 16px rgba(2, 6, 23, 0.25)'};

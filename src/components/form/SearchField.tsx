@@ -1,0 +1,60 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Search from 'lucide-react-native/icons/search';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
+
+import {IconButton} from '@/components/ui';
+
+import {TextField, type TextFieldProps} from './TextField';
+
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'placeholder' | 'autoFocus' | 'className'
+> {
+  onChangeText(text: string): void;
+}
+
+export function SearchField({
+  onChangeText,
+  ...props
+}: SearchFieldProps): ReactNode {
+  const {t} = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [hasText, setHasText] = useState(false);
+
+  function changeText(text: string): void {
+    setHasText(text !== '');
+    onChangeText(text);
+  }
+
+  function clearText(): void {
+    inputRef.current?.clear();
+    changeText('');
+  }
+
+  return (
+    <TextField
+      ref={inputRef}
+      label={t('common.search')}
+      isLabelHidden
+      role="searchbox"
+      icon={Search}
+      returnKeyType="search"
+      autoCapitalize="none"
+      onChangeText={changeText}
+      trailing={
+        hasText && (
+          <IconButton
+            icon={CircleX}
+            label={t('common.clearSearch')}
+            variant="plain"
+            className="-mr-3"
+            onPress={clearText}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}

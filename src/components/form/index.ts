@@ -1,0 +1,18 @@
+export {Checkbox} from './Checkbox';
+export {
+  ControlledAmountField,
+  ControlledDateField,
+  ControlledSelectField,
+  ControlledTextField,
+} from './ControlledFields';
+export {DateField} from './DateField';
+export {DatePickerOverlay} from './DatePickerOverlay';
+export {Field, FieldError, getControlClasses, type FieldProps} from './Field';
+export {FieldValue} from './FieldValue';
+export {OptionPicker} from './OptionPicker';
+export {SearchField} from './SearchField';
+export {SelectField} from './SelectField';
+export {SelectRow} from './SelectRow';
+export {Switch, SwitchRow} from './SwitchRow';
+export {TextField} from './TextField';
+export {useUnsavedChangesGuard} from './useUnsavedChangesGuard';

@@ -1,0 +1,112 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  useEffect,
+  useId,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useOverlayState} from '@/providers/OverlayProvider';
+import {useTheme} from '@/providers/ThemeProvider';
+import {RADII, SCREEN_PADDING} from '@/theme/tokens';
+
+import {IconButton} from './IconButton';
+import {ModalLayer} from './ModalLayer';
+import {Text} from './Text';
+import {useConfirmDiscard} from './useConfirmDiscard';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** When true, closing asks first. */
+  hasUnsavedChanges?: boolean;
+  onClose(): void;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-muted/40" />
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet that is open while mounted. Its children render in `OverlayHost`, outside the
+ * screen's own context providers, and are spaced 16 points apart.
+ */
+export function Sheet({
+  title,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const registerSheet = useOverlayState(state => state.registerSheet);
+  const sheetId = useId();
+  const isBelowAnotherSheet = useOverlayState(state =>
+    state.openSheetIds.slice(0, -1).includes(sheetId),
+  );
+  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Portal>
+      <ModalLayer
+        label={title}
+        isInactive={isBelowAnotherSheet}
+        onDismiss={requestClose}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + SCREEN_PADDING}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={{
+            backgroundColor: colors.background,
+            borderTopLeftRadius: RADII.summary,
+            borderTopRightRadius: RADII.summary,
+          }}
+          onClose={onClose}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-4 px-5"
+              style={{paddingBottom: insets.bottom + SCREEN_PADDING}}>
+              <View className="-mb-1 flex-row items-center gap-3">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  onPress={requestClose}
+                />
+              </View>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </ModalLayer>
+    </Portal>
+  );
+}

@@ -1,0 +1,62 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type AccessibilityProps} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+const DELETE_THRESHOLD = 96;
+
+interface SwipeToDeleteProps {
+  /** Resets the swipe when a list recycles this row for another item. */
+  itemId: string;
+  onDelete(): Promise<unknown>;
+  /** Spread `accessibilityProps` on the row's button, so that screen readers can delete too. */
+  children(accessibilityProps: AccessibilityProps): ReactNode;
+}
+
+export function SwipeToDelete({
+  itemId,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactNode {
+  const {t} = useTranslation();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteItem(): Promise<void> {
+    await onDelete();
+    // The row is still in the list when the delete failed.
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      key={itemId}
+      ref={swipeableRef}
+      rightThreshold={DELETE_THRESHOLD}
+      onSwipeableWillOpen={deleteItem}
+      renderRightActions={() => (
+        <View
+          aria-hidden
+          className="flex-1 flex-row items-center justify-end gap-2 bg-red-fill px-5">
+          <Icon icon={Trash} color="red" />
+          <Text variant="labelStrong" color="red">
+            {t('common.delete')}
+          </Text>
+        </View>
+      )}>
+      <View className="bg-surface">
+        {children({
+          accessibilityActions: [{name: 'delete', label: t('common.delete')}],
+          onAccessibilityAction: ({nativeEvent}) => {
+            if (nativeEvent.actionName === 'delete') onDelete();
+          },
+        })}
+      </View>
+    </Swipeable>
+  );
+}
