@@ -47,7 +47,10 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx', '**/src/services/native/**/*.test.ts'],
-      transform: {'\\.mjs$': 'babel-jest'},
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.css$': '<rootDir>/test/setup/stylesheetTransformer.js',
+      },
       resolver: '<rootDir>/test/setup/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: [

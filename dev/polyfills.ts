@@ -5,3 +5,26 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: (): Element | null =>
     document.querySelector('input:focus, textarea:focus'),
 });
+
+const MAX_TAP_DISTANCE = 10;
+let pointerDownX = 0;
+
+// On a phone a swipe cancels the press under it; a browser still sends the click.
+window.addEventListener(
+  'pointerdown',
+  event => (pointerDownX = event.clientX),
+  {capture: true},
+);
+window.addEventListener(
+  'click',
+  event => {
+    const isPointerClick = event.detail > 0;
+    if (
+      isPointerClick &&
+      Math.abs(event.clientX - pointerDownX) > MAX_TAP_DISTANCE
+    ) {
+      event.stopPropagation();
+    }
+  },
+  {capture: true},
+);

@@ -1,8 +1,13 @@
 import './theme/global.css';
 
 import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
 
+import {BackgroundTasks} from '@/BackgroundTasks';
+import {ErrorBoundary} from '@/components/ui';
+import {AppLock} from '@/features/lock/presentation/components/AppLock';
+import {AppNavigation} from '@/navigation/AppNavigation';
+import {AppProviders} from '@/providers/AppProviders';
+import {Startup} from '@/providers/Startup';
 import type {Services} from '@/services/services';
 
 interface AppProps {
@@ -11,10 +16,15 @@ interface AppProps {
 
 export function App({services}: AppProps): ReactNode {
   return (
-    <View
-      className="flex-1 items-center justify-center"
-      onLayout={services.device.hideLaunchScreen}>
-      <Text className="text-title">Okatte</Text>
-    </View>
+    <AppProviders services={services}>
+      <Startup>
+        <ErrorBoundary>
+          <BackgroundTasks />
+          <AppLock>
+            <AppNavigation />
+          </AppLock>
+        </ErrorBoundary>
+      </Startup>
+    </AppProviders>
   );
 }

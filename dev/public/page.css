@@ -69,3 +69,13 @@ textarea:focus {
 .preview-button:active {
   opacity: 0.7;
 }
+
+/* The browser build of expo-checkbox adds a second checkbox inside the app's own. */
+[role='checkbox'] input {
+  display: none;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}

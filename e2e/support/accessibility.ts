@@ -11,6 +11,8 @@ export async function expectNoAxeViolations(
   const {violations} = await new AxeBuilder({page})
     .options({resultTypes: ['violations']})
     .withTags(WCAG_TAGS)
+    // This rule is about scrolling with a desktop keyboard.
+    .disableRules('scrollable-region-focusable')
     .analyze();
   const failures = violations.flatMap(({id, nodes}) =>
     nodes.map(({html, failureSummary}) => ({id, html, failureSummary})),

@@ -10,6 +10,8 @@ const LOCAL_HOSTNAMES = ['localhost', '127.0.0.1'];
 const ALLOWED_MESSAGE_PREFIXES = [
   // React Navigation and the bottom sheet pass this prop, which react-native-web deprecates.
   'props.pointerEvents is deprecated',
+  // The bottom sheet's browser build reads its scroll view's ref after unmount.
+  'could not find scrollable ref',
   // The Japanese tesseract data sets parameters that the LSTM-only engine lacks.
   'Warning: Parameter not found:',
 ];

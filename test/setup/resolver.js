@@ -4,6 +4,7 @@ const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 const SOURCE_PACKAGES = [
   '@gorhom/bottom-sheet',
   'react-native-gesture-handler',
+  'react-native-gesture-handler/ReanimatedSwipeable',
 ];
 
 function selectSourceEntry(manifest) {

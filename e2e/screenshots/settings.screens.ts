@@ -1,0 +1,30 @@
+import {answerSystemDialog, openApp, test} from '../support';
+
+test('settings', async ({page, t, captureScreen}) => {
+  await openApp(page);
+  await page.getByRole('tab', {name: t('tabs.Settings')}).click();
+  await captureScreen('settings-top');
+
+  const aboutRow = page.getByRole('button', {name: t('about.title')});
+  await aboutRow.scrollIntoViewIfNeeded();
+  await captureScreen('settings-bottom');
+
+  await aboutRow.click();
+  await captureScreen('settings-about');
+});
+
+test('lock', async ({page, t, captureScreen}) => {
+  await openApp(page);
+  await page.getByRole('tab', {name: t('tabs.Settings')}).click();
+  await page.getByRole('switch', {name: t('lock.setting')}).click();
+  await answerSystemDialog(page, 'confirm');
+  await page
+    .getByRole('switch', {name: t('lock.setting'), checked: true})
+    .waitFor();
+
+  await page.reload();
+  await answerSystemDialog(page, 'cancel');
+
+  await page.getByRole('button', {name: t('common.retry')}).waitFor();
+  await captureScreen('lock');
+});

@@ -1,0 +1,5 @@
+import type {AccountRow} from '@/database/tables';
+
+export type Account = AccountRow;
+
+export type AccountInput = Omit<Account, 'id' | 'createdAt'>;

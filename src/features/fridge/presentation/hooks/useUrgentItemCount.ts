@@ -1,0 +1,3 @@
+export function useUrgentItemCount(): number {
+  return 0;
+}

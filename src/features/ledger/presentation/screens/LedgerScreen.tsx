@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+export function LedgerScreen(_props: {notice: ReactNode}): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import {AboutScreen} from './screens/AboutScreen';
+
+export const SETTINGS_ROUTES = {About: AboutScreen};
