@@ -5,7 +5,7 @@ import {findPaymentMethod} from './parser/findPaymentMethod';
 import {buildLines} from './parser/items/buildLines';
 import {extractItemSections} from './parser/items/extractItemSections';
 import {sumNetAmounts} from './parser/items/item';
-import {reconcileItems} from './parser/items/reconcileItems';
+import {listItemSums, reconcileItems} from './parser/items/reconcileItems';
 import {findReducedTaxMarks} from './parser/items/reducedTaxMarks';
 import {rebuildRows} from './parser/layout/rebuildRows';
 import {normalizeLines} from './parser/normalizeLines';
@@ -19,6 +19,7 @@ import {
   listExpectedItemSums,
   readSummary,
 } from './parser/totals/readSummary';
+import {isAllReducedTax} from './parser/totals/readTaxes';
 import type {ParsedReceipt} from './parser/types';
 
 export type {
@@ -42,11 +43,11 @@ export function parseReceipt(
 
   const sections = extractItemSections(rows);
   const summary = readSummary(rows);
-  const total = chooseTotal(rows, summary, sumNetAmounts(sections[0] ?? []));
+  const total = chooseTotal(rows, summary, listItemSums(sections[0] ?? []));
 
   const confidentTotal = total.isConfident ? total.amount : null;
   const expectedSums = listExpectedItemSums(summary, confidentTotal);
-  const items = reconcileItems(sections, expectedSums);
+  const items = reconcileItems(sections, expectedSums, total.amount);
   const itemSum = sumNetAmounts(items);
 
   return {
@@ -60,6 +61,7 @@ export function parseReceipt(
     paymentMethodKey: findPaymentMethod(rows),
     lines: buildLines(items, {
       reducedTaxMarks: findReducedTaxMarks(rows),
+      isAllReducedTax: isAllReducedTax(summary.taxes, itemSum),
       isTaxAdded: isTaxAdded(summary, itemSum, total.amount),
       taxPercents: summary.taxes.percents,
       reconciledTotal: expectedSums.includes(itemSum) ? confidentTotal : null,

@@ -43,7 +43,7 @@ export function findPaymentMethod(rows: Row[]): ReceiptPaymentMethodKey | null {
   const change = getLargestAmount(rows.filter(row => row.kind === 'change'));
   const cashAmount = getLargestAmount(tenderedRows) - change;
 
-  if (cashlessRow && cashlessAmount >= cashAmount)
-    return getCashlessMethod(cashlessRow);
+  const isMostlyCashless = cashlessAmount >= cashAmount;
+  if (cashlessRow && isMostlyCashless) return getCashlessMethod(cashlessRow);
   return tenderedRows.length > 0 || change > 0 ? 'cash' : null;
 }

@@ -25,8 +25,8 @@ const DIGITS_WITH_LETTER_O_PATTERN =
   /(?<![A-Za-z\d])[Oo]*\d[\dOo]*(?![A-Za-z])/g;
 /** Matches `O`. */
 const LETTER_O_PATTERN = /o/gi;
-/** Matches `l` in `¥l,580`. */
-const MISREAD_ONE_PATTERN = /(?<=¥[\d,]{0,6})[Il|](?=[,.]?\d)/g;
+/** Matches `l` in `¥l,580` and in `年l2月`. */
+const MISREAD_ONE_PATTERN = /(?<=[¥年月][\d,]{0,6})[Il|](?=[,.]?\d|[月日])/g;
 /** Matches `, ` in `1, 580` and `.` in `1.580`, but not in `1.500L`. */
 const THOUSANDS_SEPARATOR_PATTERN =
   /(?<=\d) ?[,.、。] ?(?=\d{3}(?![\dLlgk%]))/g;

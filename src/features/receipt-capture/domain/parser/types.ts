@@ -10,8 +10,12 @@ export interface ParsedReceiptLine {
   quantity: number;
   /** The sum of the discounts printed under this item, 0 or positive. */
   discount: number;
-  /** After discounts, plus the item's share of added tax. 0 for a free item. */
+  /**
+   * After discounts, plus the item's share of added tax; 0 for a free item. When
+   * the items account for the total, these amounts sum to it exactly.
+   */
   paidAmount: number;
+  /** Also true without a readable mark when the whole receipt is taxed at the reduced rate. */
   hasReducedTaxMark: boolean;
 }
 

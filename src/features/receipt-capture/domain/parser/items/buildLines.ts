@@ -1,18 +1,18 @@
 import {sumBy} from '../../../../../utils/collections';
 import {MAX_AMOUNT} from '../rows/row';
+import {REDUCED_TAX_PERCENT, STANDARD_TAX_PERCENT} from '../totals/readTaxes';
 import type {ParsedReceiptLine} from '../types';
 import {cleanItemNames} from './cleanItemNames';
 import {getAmount, type Item} from './item';
 import {applyInlineQuantities} from './quantity';
-
-const REDUCED_TAX_PERCENT = 8;
-const STANDARD_TAX_PERCENT = 10;
 
 /** Matches `内` (tax included) and `非` (tax exempt). */
 const NO_ADDED_TAX_MARK_PATTERN = /[内非込]/;
 
 export interface Pricing {
   reducedTaxMarks: Set<string>;
+  /** True when the tax breakdown puts every item at the reduced rate. */
+  isAllReducedTax: boolean;
   isTaxAdded: boolean;
   /** The rates that the receipt charges. */
   taxPercents: number[];
@@ -32,29 +32,36 @@ function getAddedTaxPercent(
     : STANDARD_TAX_PERCENT;
 }
 
+/** `paidAmount` is not rounded yet. */
 function buildLine(
   item: Item,
   name: string,
   pricing: Pricing,
 ): ParsedReceiptLine {
   const marks = item.label.replace(name, '') + (item.price?.marks ?? '');
-  const hasReducedTaxMark = [...marks].some(mark =>
-    pricing.reducedTaxMarks.has(mark),
-  );
+  const hasReducedTaxMark =
+    pricing.isAllReducedTax ||
+    [...marks].some(mark => pricing.reducedTaxMarks.has(mark));
   const amount = getAmount(item);
   // A discount larger than the item above it applies to the whole receipt.
   const discount = item.discount <= amount ? item.discount : 0;
   const taxPercent = getAddedTaxPercent(marks, hasReducedTaxMark, pricing);
-  const paidAmount = Math.floor(
-    ((amount - discount) * (100 + taxPercent)) / 100,
-  );
+
   return {
     text: name,
     amount,
     quantity: item.quantity,
     discount,
-    paidAmount: Math.min(paidAmount, MAX_AMOUNT),
+    paidAmount: ((amount - discount) * (100 + taxPercent)) / 100,
     hasReducedTaxMark,
+  };
+}
+
+/** Most registers round tax down. */
+function roundPaidAmount(line: ParsedReceiptLine): ParsedReceiptLine {
+  return {
+    ...line,
+    paidAmount: Math.min(Math.floor(line.paidAmount), MAX_AMOUNT),
   };
 }
 
@@ -89,6 +96,6 @@ export function buildLines(
     buildLine(item, names[index] ?? item.label, pricing),
   );
   return pricing.reconciledTotal === null
-    ? lines
+    ? lines.map(roundPaidAmount)
     : scaleToTotal(lines, pricing.reconciledTotal);
 }

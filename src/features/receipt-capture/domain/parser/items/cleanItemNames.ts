@@ -8,7 +8,7 @@ const LEADING_TAX_MARK_PATTERN =
   /^(?:[([][内外軽非※*][)\]]|[内外軽非特](?:税|8|10|[a-z])?(?=[ *※●★◆])|軽(?![井量食油石自快いく]))/;
 /** Matches ` 軽` and ` 4901234567890` after a name. */
 const TRAILING_MARK_PATTERN =
-  /(?:[ *※★☆◆◇●|:.-]|[([][内外軽非※*][)\]]| [内外軽非]|\d{8,13})+$/;
+  /(?:[ *※★☆◆◇●|:.^(-]|[([][内外軽非※*][)\]]| [内外非]|(?<![手気])軽|(?<!\d)\d{8,13})+$/;
 /** Matches `F` in `Fピーマン`. */
 const COLUMN_MARK_PATTERN = /^[内外F](?![A-Za-z\d])/;
 
@@ -35,8 +35,10 @@ function removeCodesAndMarks(label: string): string {
  */
 export function cleanItemNames(labels: string[]): string[] {
   const names = labels.map(label => removeCodesAndMarks(label) || label);
-  const markedCount = names.filter(name =>
-    COLUMN_MARK_PATTERN.test(name),
+  const markedCount = names.filter(
+    (name, index) =>
+      COLUMN_MARK_PATTERN.test(name) ||
+      COLUMN_MARK_PATTERN.test(labels[index] ?? ''),
   ).length;
   if (markedCount < Math.max(2, names.length / 2)) return names;
   return names.map(

@@ -1,4 +1,10 @@
-import {hasPrice, isSummaryRow, isValidAmount, type Row} from '../rows/row';
+import {
+  hasDefinitePrice,
+  hasPrice,
+  isSummaryRow,
+  isValidAmount,
+  type Row,
+} from '../rows/row';
 import {getAmount, replaceAmount, type Item} from './item';
 import {findCountForAmount, parseFactors} from './quantity';
 
@@ -33,7 +39,7 @@ function splitIntoSections(rows: Row[]): Row[][] {
 /** The heading ends at the last metadata row above the first row that is surely an item. */
 function dropHeading(rows: Row[]): Row[] {
   const definiteIndex = rows.findIndex(
-    row => isItemPriceRow(row) && row.price?.isBareNumber === false,
+    row => isItemPriceRow(row) && hasDefinitePrice(row),
   );
   const itemIndex =
     definiteIndex >= 0 ? definiteIndex : rows.findLastIndex(isItemPriceRow);
@@ -68,8 +74,7 @@ function applyPriceBelow(item: Item, nameRow: Row, quantityRow: Row): Item {
   const marks = price.marks + (item.price?.marks ?? '');
   const nameHasUnitPrice = getAmount(item) * quantity === price.amount;
   if (nameHasUnitPrice) return {...item, price: {...price, marks}, quantity};
-  const nameHasOwnPrice = item.price !== null && !item.price.isBareNumber;
-  return nameHasOwnPrice
+  return hasDefinitePrice(nameRow)
     ? item
     : {...item, label: nameRow.text, price, quantity};
 }
@@ -105,8 +110,8 @@ function buildItem({nameRow, previousRow, detailRows}: ItemRows): Item {
 
 function buildItems(rows: Row[]): Item[] {
   const items: Item[] = [];
+  let previousItem: Item | undefined;
   for (const group of groupByName(rows)) {
-    const previousItem = items.at(-1);
     const isPreviousRowUsed =
       previousItem !== undefined &&
       group.previousRow?.kind === 'quantity' &&
@@ -116,10 +121,13 @@ function buildItems(rows: Row[]): Item[] {
       isPreviousRowUsed ? {...group, previousRow: undefined} : group,
     );
 
-    // Unpriced text above a discount names the promotion, not an item.
-    if (previousItem && !item.price && item.discount > 0)
+    // Unpriced text above a discount names a promotion or part of a set meal.
+    if (previousItem && !item.price && item.discount > 0) {
       previousItem.discount += item.discount;
-    else items.push(item);
+    } else {
+      items.push(item);
+    }
+    if (item.price) previousItem = item;
   }
   return items;
 }

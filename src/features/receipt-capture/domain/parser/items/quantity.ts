@@ -4,11 +4,15 @@ const MAX_QUANTITY = 999;
 
 /** Matches `1,280` and `26.63`. */
 const NUMBER_PATTERN = /\d[\d,]*(?:\.\d+)?/g;
+/** Matches `30.00L` and `320g`. */
+const MEASURE_PATTERN = /[\d.]+ ?(?:m?l|k?g)/gi;
 /** Matches `2個` and `数量 2`. */
 const COUNT_PATTERN =
   /(?<![\d.])([1-9]\d{0,2}) ?[個コヶ点本枚通杯皿]|数量[ :]*([1-9]\d{0,2})(?![\d.])/;
 /** Matches `x 2` in `@198x 2`, and `2 x` in `2 x @198`. */
 const MULTIPLIER_PATTERN = /[x×] ?([1-9]\d?)\)?$|^\(?([1-9]\d?) ?[x×@]/i;
+/** Matches `4901234567894 2`. */
+const CODE_AND_COUNT_PATTERN = /^\d{7,13} ([1-9]\d?)$/;
 /** Matches ` @198 2個` in `牛乳 @198 2個`. */
 const INLINE_FACTORS_PATTERN =
   /(?: \(?[@単¥]?|\(?[@単¥])[\d,]+[円個コ点]?[ x×*@単¥]+[\d,]+[円個コ点]?\)?$/i;
@@ -25,8 +29,8 @@ export interface Factors {
 }
 
 function listNumbers(text: string): number[] {
-  return (text.match(NUMBER_PATTERN) ?? []).map(digits =>
-    Number(digits.replaceAll(',', '')),
+  return (text.replace(MEASURE_PATTERN, '').match(NUMBER_PATTERN) ?? []).map(
+    digits => Number(digits.replaceAll(',', '')),
   );
 }
 
@@ -38,7 +42,9 @@ function matchCount(pattern: RegExp, text: string): number | null {
 /** Reads `2コX単148`. The count is 1 for goods sold by weight or volume. */
 export function parseFactors(text: string): Factors {
   const count =
-    matchCount(COUNT_PATTERN, text) ?? matchCount(MULTIPLIER_PATTERN, text);
+    matchCount(COUNT_PATTERN, text) ??
+    matchCount(MULTIPLIER_PATTERN, text) ??
+    matchCount(CODE_AND_COUNT_PATTERN, text);
   if (count === null) return {count: 1, unitPrice: null};
   const unitPrice = listNumbers(text).find(
     value => value !== count && Number.isInteger(value),

@@ -1,23 +1,21 @@
-import {areSideBySide, getMedian, type TextBox} from './textBox';
+import {scoreSlopes} from './scoreSlopes';
+import {getMedian, sortTopToBottom, type TextBox} from './textBox';
+import {traceSlopes} from './traceSlopes';
 
-/** Slopes are vertical pixels per horizontal pixel; 0.6 is about 30 degrees. */
-const MAX_SLOPE = 0.6;
-const SLOPE_STEP = 0.01;
-const PERSPECTIVE_STEP = 0.02;
-const STEP_COUNT = 10;
-const MIN_HEIGHT_RATIO = 0.15;
+/** Slopes are vertical pixels per horizontal pixel: about 6 and 35 degrees. */
+const MIN_BASE_SLOPE = 0.1;
+const MAX_BASE_SLOPE = 0.7;
+/** How many boxes above and below a price are searched for its label. */
+const NEARBY_BOX_COUNT = 10;
 
-/** Returns 0 first, then ever larger offsets, so that a tie goes to the smallest correction. */
-function listOffsets(step: number): number[] {
-  const offsets = [0];
-  for (let index = 1; index <= STEP_COUNT; index++) {
-    offsets.push(index * step, -index * step);
-  }
-  return offsets;
+export interface LevelledLayout {
+  boxes: TextBox[];
+  textHeight: number;
+  score: number;
 }
 
 /** The frame of a tilted line grows taller with its width, whichever way the line tilts. */
-function estimateAbsoluteSlope(boxes: TextBox[]): number {
+function listBaseSlopes(boxes: TextBox[]): number[] {
   const sortedBoxes = [...boxes].sort(
     (first, second) => first.width - second.width,
   );
@@ -28,96 +26,68 @@ function estimateAbsoluteSlope(boxes: TextBox[]): number {
     getMedian(wideBoxes.map(box => box[side])) -
     getMedian(narrowBoxes.map(box => box[side]));
   const slope = getIncrease('height') / getIncrease('width');
-  return slope > 0 && slope <= MAX_SLOPE ? slope : 0;
+  return slope >= MIN_BASE_SLOPE && slope <= MAX_BASE_SLOPE
+    ? [slope, -slope]
+    : [];
 }
 
-/** Counts the side-by-side neighbours, each weighted by how level the two are. */
-function measureAlignment(boxes: TextBox[], tolerance: number): number {
-  const sortedBoxes = [...boxes].sort((first, second) => first.y - second.y);
-  return sortedBoxes.reduce((alignment, box, index) => {
-    const nextBox = sortedBoxes[index + 1];
-    if (!nextBox || !areSideBySide(box, nextBox)) return alignment;
-    return alignment + Math.max(0, 1 - (nextBox.y - box.y) / tolerance);
-  }, 0);
-}
-
-/** Returns 0 when no candidate has a positive score. */
-function findBestCandidate(
-  candidates: number[],
-  getScore: (candidate: number) => number,
-): number {
-  let best = {candidate: 0, score: 0};
-  for (const candidate of candidates) {
-    const score = getScore(candidate);
-    if (score > best.score) best = {candidate, score};
-  }
-  return best.candidate;
-}
-
-function shrinkToTextHeight(
-  boxes: TextBox[],
-  absoluteSlope: number,
+/** Moves each box along the slope of the nearest price, to its height in the price column. */
+function projectOntoPriceColumn(
+  sortedBoxes: TextBox[],
+  slopes: number[],
 ): TextBox[] {
-  return boxes.map(({text, x, y, width, height}) => ({
-    text,
-    x,
-    y,
-    width,
-    height: Math.max(height - width * absoluteSlope, height * MIN_HEIGHT_RATIO),
-  }));
-}
-
-function removeSlope(boxes: TextBox[], slope: number): TextBox[] {
-  return boxes.map(({text, x, y, width, height}) => ({
-    text,
-    x: x + slope * y,
-    y: y - slope * x,
-    width,
-    height,
-  }));
-}
-
-/** `slopeChange` is the slope of the bottom row minus that of the top row. */
-function removePerspective(boxes: TextBox[], slopeChange: number): TextBox[] {
-  const top = boxes.reduce(
-    (minimum, box) => Math.min(minimum, box.y),
-    Infinity,
-  );
-  const bottom = boxes.reduce(
-    (maximum, box) => Math.max(maximum, box.y),
-    top + 1,
-  );
-  const centerX = boxes.reduce((sum, box) => sum + box.x, 0) / boxes.length;
-  const centerY = boxes.reduce((sum, box) => sum + box.y, 0) / boxes.length;
-  return boxes.map(({text, x, y, width, height}) => {
-    const slope = (slopeChange * (y - centerY)) / (bottom - top);
-    return {text, x, y: y - slope * (x - centerX), width, height};
+  const prices = sortedBoxes.filter(box => box.row.kind === 'price');
+  const columnX = getMedian(prices.map(price => price.x));
+  let priceIndex = 0;
+  return sortedBoxes.map(box => {
+    const getDistance = (index: number): number =>
+      Math.abs((prices[index]?.y ?? Infinity) - box.y);
+    while (
+      priceIndex + 1 < prices.length &&
+      getDistance(priceIndex + 1) <= getDistance(priceIndex)
+    )
+      priceIndex++;
+    return {...box, y: box.y + (slopes[priceIndex] ?? 0) * (columnX - box.x)};
   });
 }
 
-/** Moves the boxes so that those of one printed row have about the same `y`. */
-export function correctSkew(skewedBoxes: TextBox[]): TextBox[] {
-  const absoluteSlope = estimateAbsoluteSlope(skewedBoxes);
-  const boxes = shrinkToTextHeight(skewedBoxes, absoluteSlope);
-  const tolerance = getMedian(boxes.map(box => box.height)) / 2;
-
-  // A slope that shifts every price by one row aligns almost as well as the
-  // true one, so a slope counts less the further it is from the estimate.
-  const slope = findBestCandidate(
-    listOffsets(SLOPE_STEP)
-      .map(offset => absoluteSlope + offset)
-      .filter(candidate => candidate >= 0)
-      .flatMap(candidate => [candidate, -candidate]),
-    candidate =>
-      measureAlignment(removeSlope(boxes, candidate), tolerance) *
-      (1 - Math.abs(Math.abs(candidate) - absoluteSlope)),
+function levelBoxes(skewedBoxes: TextBox[], baseSlope: number): LevelledLayout {
+  const boxes = sortTopToBottom(
+    skewedBoxes.map(box => ({
+      ...box,
+      x: box.x + baseSlope * box.y,
+      y: box.y - baseSlope * box.x,
+    })),
   );
-  const levelBoxes = removeSlope(boxes, slope);
-
-  const slopeChange = findBestCandidate(
-    listOffsets(PERSPECTIVE_STEP),
-    candidate =>
-      measureAlignment(removePerspective(levelBoxes, candidate), tolerance),
+  const textHeight = getMedian(
+    boxes.map(box => box.height - box.width * Math.abs(baseSlope)),
   );
-  return removePerspective(levelBoxes, slopeChange);
+  const {slopes, score} = traceSlopes(
+    boxes.flatMap((box, index) => {
+      if (box.row.kind !== 'price' || textHeight <= 0) return [];
+      const nearbyBoxes = boxes.slice(
+        Math.max(0, index - NEARBY_BOX_COUNT),
+        index + NEARBY_BOX_COUNT + 1,
+      );
+      return {
+        position: box.y / textHeight,
+        scores: scoreSlopes(box, nearbyBoxes, baseSlope, textHeight),
+      };
+    }),
+  );
+  return {boxes: projectOntoPriceColumn(boxes, slopes), textHeight, score};
+}
+
+/**
+ * Moves the boxes so that those of one printed row have about the same `y`.
+ * A base slope removes the tilt of the whole photo, then each price corrects
+ * the rows around it.
+ */
+export function correctSkew(boxes: TextBox[]): LevelledLayout {
+  return listBaseSlopes(boxes)
+    .map(baseSlope => levelBoxes(boxes, baseSlope))
+    .reduce(
+      (best, layout) => (layout.score > best.score ? layout : best),
+      levelBoxes(boxes, 0),
+    );
 }

@@ -1,7 +1,8 @@
 import type {RecognizedLine} from '../../../../../services/textReader';
-import {correctSkew} from './correctSkew';
+import {classifyRow} from '../rows/classifyRow';
+import {correctSkew, type LevelledLayout} from './correctSkew';
 import {rotateUpright} from './rotateUpright';
-import {areSideBySide, getMedian, type TextBox} from './textBox';
+import {areSideBySide, sortTopToBottom, type TextBox} from './textBox';
 
 const MAX_BOXES_PER_ROW = 8;
 /** As a fraction of the text height. */
@@ -23,13 +24,18 @@ function hasFrame(line: RecognizedLine): line is Required<RecognizedLine> {
 
 function toTextBox({text, frame}: Required<RecognizedLine>): TextBox {
   const {left, top, width, height} = frame;
-  return {text, x: left + width / 2, y: top + height / 2, width, height};
+  return {
+    row: classifyRow(text),
+    x: left + width / 2,
+    y: top + height / 2,
+    width,
+    height,
+  };
 }
 
 /** Returns the pairs that could share a row, the most level pair first. */
-function listLevelPairs(sortedBoxes: TextBox[]): BoxPair[] {
-  const maxDistance =
-    getMedian(sortedBoxes.map(box => box.height)) * MAX_VERTICAL_DISTANCE;
+function listLevelPairs(sortedBoxes: TextBox[], textHeight: number): BoxPair[] {
+  const maxDistance = textHeight * MAX_VERTICAL_DISTANCE;
   return sortedBoxes
     .flatMap((upper, index) =>
       sortedBoxes
@@ -48,10 +54,10 @@ function canMergeRows(first: TextBox[], second: TextBox[]): boolean {
   );
 }
 
-function groupIntoRows(boxes: TextBox[]): TextBox[][] {
-  const sortedBoxes = [...boxes].sort((first, second) => first.y - second.y);
+function groupIntoRows({boxes, textHeight}: LevelledLayout): TextBox[][] {
+  const sortedBoxes = sortTopToBottom(boxes);
   const rowByBox = new Map(sortedBoxes.map(box => [box, [box]]));
-  for (const {upper, lower} of listLevelPairs(sortedBoxes)) {
+  for (const {upper, lower} of listLevelPairs(sortedBoxes, textHeight)) {
     const upperRow = rowByBox.get(upper) ?? [];
     const lowerRow = rowByBox.get(lower) ?? [];
     if (!canMergeRows(upperRow, lowerRow)) continue;
@@ -72,7 +78,7 @@ export function rebuildRows(lines: RecognizedLine[]): string[] {
   if (boxes.length <= lines.length / 2) return lines.map(line => line.text);
   const rows = groupIntoRows(correctSkew(rotateUpright(boxes)));
   return [
-    ...rows.map(row => row.map(box => box.text).join(' ')),
+    ...rows.map(rowBoxes => rowBoxes.map(box => box.row.text).join(' ')),
     ...lines.filter(line => !hasFrame(line)).map(line => line.text),
   ];
 }

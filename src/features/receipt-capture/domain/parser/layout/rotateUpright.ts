@@ -1,16 +1,14 @@
 import {sumBy} from '../../../../../utils/collections';
+import {hasDefinitePrice} from '../rows/row';
 import {getMedian, type TextBox} from './textBox';
 
 /** A shorter line can be taller than it is wide when upright. */
 const MIN_ELONGATED_TEXT_LENGTH = 4;
 const MIN_PRICE_COLUMN_SIZE = 3;
 
-/** Matches `¥1,580)` and `198※`. */
-const PRICE_ONLY_PATTERN = /^[-*]?(?:¥[\d,]+|(?:\d+,)?\d{2,3})\D?$/;
-
 function isSideways(boxes: TextBox[]): boolean {
   const longBoxes = boxes.filter(
-    box => box.text.length >= MIN_ELONGATED_TEXT_LENGTH,
+    box => box.row.text.length >= MIN_ELONGATED_TEXT_LENGTH,
   );
   const tallBoxes = longBoxes.filter(box => box.height > box.width);
   return tallBoxes.length > longBoxes.length / 2;
@@ -25,8 +23,10 @@ function isReadBottomToTop(boxes: TextBox[]): boolean {
 
 /** Prices are printed to the right of their labels. Without a price column, reading order decides. */
 function isUpsideDown(boxes: TextBox[]): boolean {
-  const prices = boxes.filter(box => PRICE_ONLY_PATTERN.test(box.text));
-  const labels = boxes.filter(box => !PRICE_ONLY_PATTERN.test(box.text));
+  const prices = boxes.filter(
+    ({row}) => row.kind === 'price' && hasDefinitePrice(row),
+  );
+  const labels = boxes.filter(({row}) => row.kind !== 'price');
   const hasPriceColumn =
     labels.length > 0 &&
     prices.length >= Math.min(MIN_PRICE_COLUMN_SIZE, labels.length);
@@ -38,7 +38,7 @@ function isUpsideDown(boxes: TextBox[]): boolean {
 
 function rotateQuarterTurn(box: TextBox): TextBox {
   return {
-    text: box.text,
+    row: box.row,
     x: box.y,
     y: -box.x,
     width: box.height,

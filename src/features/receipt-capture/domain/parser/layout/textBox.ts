@@ -1,6 +1,9 @@
+import type {Row} from '../rows/row';
+
 /** A recognized line, positioned by its centre. */
 export interface TextBox {
-  text: string;
+  /** The line, classified as if it were a whole row. */
+  row: Row;
   x: number;
   y: number;
   width: number;
@@ -11,6 +14,10 @@ export interface TextBox {
 export function getMedian(values: number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);
   return sortedValues[Math.floor(sortedValues.length / 2)] ?? 0;
+}
+
+export function sortTopToBottom(boxes: TextBox[]): TextBox[] {
+  return [...boxes].sort((first, second) => first.y - second.y);
 }
 
 /** Frames are loose, so neighbours on one row may overlap by up to a character. */

@@ -1,17 +1,27 @@
 import {alignBlock, type Block} from './alignBlock';
-import {hasPrice, isSummaryRow, type Row, type RowKind} from './row';
+import {
+  canTakePrice,
+  hasDefinitePrice,
+  hasPrice,
+  isSummaryRow,
+  type Row,
+} from './row';
 
-const KINDS_WITHOUT_LABEL: RowKind[] = [
-  'price',
-  'quantity',
-  'metadata',
-  'note',
-];
+const MIN_YEN_SIGN_RATIO = 0.8;
 
-/** The number that ends `ハム 180` is part of the name if a price is left over for it. */
-function canTakePrice(row: Row): boolean {
-  if (KINDS_WITHOUT_LABEL.includes(row.kind)) return false;
-  return row.price === null || (row.kind === 'text' && row.price.isBareNumber);
+/** Where prices have a yen sign, a bare number inside a block of names is a size or a code. */
+function dropStrayNumbers(rows: Row[]): Row[] {
+  const priceRows = rows.filter(row => row.kind === 'price');
+  const yenSignCount = priceRows.filter(row => row.price?.hasYenSign).length;
+  if (yenSignCount < priceRows.length * MIN_YEN_SIGN_RATIO) return rows;
+  const isUnpricedName = (row: Row | undefined): boolean =>
+    row?.kind === 'text' && !hasDefinitePrice(row);
+  return rows.filter((row, index) => {
+    if (row.kind !== 'price' || hasDefinitePrice(row)) return true;
+    return ![-2, -1, 1, 2].every(offset =>
+      isUnpricedName(rows[index + offset]),
+    );
+  });
 }
 
 function collectBlocks(rows: Row[]): Block[] {
@@ -87,7 +97,7 @@ function mergeComplementaryBlocks(blocks: Block[]): Block[] {
  */
 export function attachPrices(rows: Row[]): Row[] {
   const blocks = mergeComplementaryBlocks(
-    collectBlocks(rows).map(resolveBareNumbers),
+    collectBlocks(dropStrayNumbers(rows)).map(resolveBareNumbers),
   );
   const priceRowByLabelRow = new Map(blocks.flatMap(alignBlock));
   const attachedRows = new Set<Row>(priceRowByLabelRow.values());

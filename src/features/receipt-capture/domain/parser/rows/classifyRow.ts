@@ -16,13 +16,18 @@ const QUANTITY_TOKEN_PATTERN =
   /単価?|数量|当た?り|[\d\s,.:@¥x×*※_()/=●軽内外円引個コヶ点本枚通杯皿lg-]/gi;
 /** Matches `2個`, `@98` and `2 98`. */
 const QUANTITY_SIGN_PATTERN =
-  /\d ?[個コヶ点本枚通杯皿x×@●]|(?:[@単x×]|単価|数量)[ :¥]*\d|(?:^| )\d\d? ¥?[\d,]+$|^¥?[\d,]+ \d\d?$/i;
+  /\d ?(?:[個コヶ点本枚通杯皿x×@●]|g当)|(?:[@単x×]|単価|数量)[ :¥]*\d|(?:^| )\d\d? ¥?[\d,]+$|^¥?[\d,]+ \d\d?$/i;
 /** Matches `@198x`, which lacks its second factor. */
 const OPEN_PRODUCT_PATTERN = /(?:[x×@単]|単価|数量):?$/i;
 /** Matches `卵` and `UFO`, but not `P-1 (内)`. */
 const WORD_PATTERN = /[A-Za-z].*[A-Za-z]|(?![内外軽])[ぁ-ヺ一-鿿]/;
 /** Matches `(商品代 ¥560)`. */
 const PARENTHESIZED_PATTERN = /^\([^)]*\)?$/;
+/** Matches `JAN 4901234567894`. */
+const PRODUCT_CODE_PATTERN =
+  /^(?:[A-Z]{0,3}|(?:JAN|商品)コード|品番)[ :#]*\d[\d-]{5,} ?[A-Z]{0,3}$/;
+/** Matches `で` in `スマホで支払`. */
+const PARTICLE_PATTERN = /[をはでが!]/;
 /** Matches `毎日安い!`. */
 const EXCLAMATION_PATTERN = /[!。]$/;
 
@@ -35,11 +40,11 @@ export function toLabelKey(label: string): string {
     .replace(SURROUNDING_SYMBOLS_PATTERN, '');
 }
 
-/** One other Latin letter or symbol is allowed, because `×` and `@` are often misread. */
+/** One other character is allowed as a misreading, unless it is a name such as `卵`. */
 function isQuantityLabel(label: string): boolean {
   if (!QUANTITY_SIGN_PATTERN.test(label)) return false;
   const remainder = label.replace(QUANTITY_TOKEN_PATTERN, '');
-  return remainder.length <= 1 && !WORD_PATTERN.test(remainder);
+  return remainder.length <= 1 && !WORD_PATTERN.test(label.charAt(0));
 }
 
 function findKindByKeyword(labelKey: string): RowKind | undefined {
@@ -52,7 +57,9 @@ function getKindByShape(
   price: Price | null,
 ): RowKind {
   if (isQuantityLabel(label)) return 'quantity';
-  if (!WORD_PATTERN.test(label)) return price ? 'price' : 'note';
+  if (!WORD_PATTERN.test(label) || PRODUCT_CODE_PATTERN.test(label)) {
+    return price ? 'price' : 'note';
+  }
   if (price && price.amount < 0) return 'discount';
   if (PARENTHESIZED_PATTERN.test(text))
     return price || !text.endsWith(')') ? 'reference' : 'note';
@@ -69,7 +76,10 @@ function getKind(text: string, label: string, price: Price | null): RowKind {
   }
   // `金額` labels the amount of a card slip, but `金額 253` can name an open-price item.
   if (labelKey === '金額' && !price?.isBareNumber) return 'payment';
-  return findKindByKeyword(labelKey) ?? getKindByShape(text, label, price);
+  const keywordKind = findKindByKeyword(labelKey);
+  if (!keywordKind) return getKindByShape(text, label, price);
+  // Advertisements mention discounts, points and payment brands too.
+  return !price && PARTICLE_PATTERN.test(label) ? 'note' : keywordKind;
 }
 
 export function classifyRow(text: string): Row {

@@ -11,11 +11,9 @@ const COUNT_LABEL_PATTERN = /(?:[点品客人] ?数|数 ?量):?$/;
 const COUNT_PATTERN = /^\d{1,2}$/;
 /** Matches `¥1,580`. */
 const PRICE_ONLY_PATTERN = /^[-¥*]*[\d,]+\D?$/;
-/** Matches the space before `内税` in `10%対象 ¥1,576 内税 ¥143`. */
-const SECOND_LABEL_PATTERN =
-  /(?<=[¥ ]\d[\d,]{0,8}円?) ?(?=\(?(?:[内外]?(?:消費)?税|うち|お?預|お?釣|[合小]計).*\d)/;
-/** Matches `対象` in `10%対象 ¥1,576`. */
-const FIRST_LABEL_PATTERN = /[対計預額%]/;
+/** Matches `10%対象 ¥1,576 内税 ¥143`. */
+const TWO_AMOUNTS_PATTERN =
+  /^([^対計預額%]*[対計預額%].*?[¥ ]\d[\d,]*円?) ?(\(?(?:[内外]? ?(?:消費)?税|うち|お?預|お?釣|[合小]計).*\d.*)$/;
 
 function continuesRow(previousText: string, text: string): boolean {
   if (ROW_START_PATTERN.test(previousText)) return true;
@@ -40,9 +38,7 @@ function joinFragments(texts: string[]): string[] {
 }
 
 function splitSummaryRow(text: string): string[] {
-  return FIRST_LABEL_PATTERN.test(text)
-    ? text.split(SECOND_LABEL_PATTERN)
-    : [text];
+  return TWO_AMOUNTS_PATTERN.exec(text)?.slice(1) ?? [text];
 }
 
 /** Joins the pieces of one label or price, and splits a row that holds two labelled amounts. */

@@ -54,6 +54,13 @@ const SUMMARY_KINDS: RowKind[] = [
   'payment',
 ];
 
+const KINDS_WITHOUT_LABEL: RowKind[] = [
+  'price',
+  'quantity',
+  'metadata',
+  'note',
+];
+
 /** Summary rows are the ones printed below the items. */
 export function isSummaryRow(row: Row): boolean {
   return SUMMARY_KINDS.includes(row.kind);
@@ -61,6 +68,19 @@ export function isSummaryRow(row: Row): boolean {
 
 export function hasPrice(row: Row): row is PricedRow {
   return row.price !== null;
+}
+
+export function hasDefinitePrice(row: Row): boolean {
+  return row.price !== null && !row.price.isBareNumber;
+}
+
+/** The number that ends `ハム 180` or `袋 3円` is part of the name if a price is left over for it. */
+export function canTakePrice(row: Row): boolean {
+  if (KINDS_WITHOUT_LABEL.includes(row.kind)) return false;
+  if (row.price === null) return true;
+  return (
+    row.kind === 'text' && (row.price.isBareNumber || row.price.marks === '円')
+  );
 }
 
 export function isValidAmount(amount: number): boolean {

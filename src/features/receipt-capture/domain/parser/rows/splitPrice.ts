@@ -4,7 +4,7 @@ import {MAX_AMOUNT, type Price} from './row';
 const YEN_PRICE_PATTERN = /((?<!-)-?¥ ?-?)(\d[\d,]*)(\D{0,6}| \d{1,3}[点個])$/;
 /** Matches `*537` in `そば *537`, and `198※` in `牛乳 198※`. */
 const SEPARATE_PRICE_PATTERN =
-  /([*※] ?-?|(?:^| |(?<=\D:))(?:- ?)?)(\d[\d,]*)((?: ?(?:[円※*軽内外非除込税★☆◆◇●#()|.」-]|[XxTEA]$|yen|JPY)){0,5})$/;
+  /([*※] ?-?|(?:^| |(?<=\D:))(?:[-+] ?)?)(\d[\d,]*)((?: ?(?:[円※*軽内外非除込税★☆◆◇●#()|.」-]|[XxTEA]$|yen|JPY)){0,5})$/;
 /** Matches `1580` in `合計1580`. */
 const ADJOINING_PRICE_PATTERN =
   /(?<=[ぁ-ヿ一-鿿)\]%]|TOTAL)(-?)(\d[\d,]+)([円※*軽内外)]{0,3})$/i;

@@ -57,7 +57,14 @@ export function listAdjustments({discount, taxes}: Summary): number[] {
   const addedTaxes = taxes.isDeclaredAdded
     ? [...taxes.addedAmounts, 0]
     : [0, ...taxes.addedAmounts];
-  return [...new Set(addedTaxes.flatMap(tax => [tax - discount, tax]))];
+  return [
+    ...new Set(
+      [...addedTaxes, ...taxes.includedAmounts].flatMap(tax => [
+        tax - discount,
+        tax,
+      ]),
+    ),
+  ];
 }
 
 /** Returns what the items may add up to, the likeliest first. */
@@ -82,7 +89,9 @@ export function isTaxAdded(
   return (
     taxes.isDeclaredAdded ||
     [...subtotals, itemSum].some(sum =>
-      taxes.addedAmounts.some(tax => sum - discount + tax === total),
+      [...taxes.addedAmounts, ...taxes.includedAmounts].some(
+        tax => sum - discount + tax === total,
+      ),
     )
   );
 }

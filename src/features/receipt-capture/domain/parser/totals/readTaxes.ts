@@ -1,6 +1,9 @@
 import {sumBy} from '../../../../../utils/collections';
 import type {Row, RowKind} from '../rows/row';
 
+export const REDUCED_TAX_PERCENT = 8;
+export const STANDARD_TAX_PERCENT = 10;
+
 /** Matches `8%`, `08%` and `10.00%`. */
 const TAX_PERCENT_PATTERN = /(?<!\d)0?(5|8|10)(?:\.0+)? ?%/;
 /** Matches `内消費税` and `うち税額`. */
@@ -17,6 +20,8 @@ export interface RatedAmount {
 export interface Taxes {
   /** Readings of the tax that may have been added to the prices, the likeliest first. */
   addedAmounts: number[];
+  /** Readings of the tax that the total includes. Prices may still exclude it. */
+  includedAmounts: number[];
   /** Whether a label says that prices exclude tax. */
   isDeclaredAdded: boolean;
   /** The sum of the taxable amounts of all rates, or 0. */
@@ -58,22 +63,42 @@ function listPercents(amounts: RatedAmount[]): number[] {
   return [...new Set(amounts.flatMap(rated => rated.percent ?? []))];
 }
 
+/** The tax is printed per rate, as one sum, or both. */
+function listTaxReadings(taxes: RatedAmount[]): number[] {
+  const readings = [
+    sumOncePerRate(taxes),
+    taxes.findLast(tax => tax.percent === null)?.amount ?? 0,
+    sumBy(taxes, tax => tax.amount),
+  ];
+  return [...new Set(readings)].filter(amount => amount > 0);
+}
+
 export function readTaxes(rows: Row[]): Taxes {
   const bases = listRatedAmounts(rows, 'taxBase');
   const taxes = listRatedAmounts(rows, 'tax');
   const subtotals = listRatedAmounts(rows, 'subtotal');
   const addedTaxes = taxes.filter(tax => !INCLUDED_TAX_PATTERN.test(tax.label));
-  const addedAmounts = [
-    sumOncePerRate(addedTaxes),
-    addedTaxes.findLast(tax => tax.percent === null)?.amount ?? 0,
-    sumBy(addedTaxes, tax => tax.amount),
-  ];
+  const includedTaxes = taxes.filter(tax =>
+    INCLUDED_TAX_PATTERN.test(tax.label),
+  );
   return {
-    addedAmounts: [...new Set(addedAmounts)].filter(amount => amount > 0),
+    addedAmounts: listTaxReadings(addedTaxes),
+    includedAmounts: listTaxReadings(includedTaxes),
     isDeclaredAdded: [...bases, ...taxes, ...subtotals].some(({label}) =>
       ADDED_TAX_PATTERN.test(label),
     ),
     baseSum: sumOncePerRate(bases),
     percents: listPercents([...bases, ...taxes]),
   };
+}
+
+export function isAllReducedTax(
+  {percents, baseSum}: Taxes,
+  itemSum: number,
+): boolean {
+  return (
+    baseSum === itemSum &&
+    percents.length === 1 &&
+    percents[0] === REDUCED_TAX_PERCENT
+  );
 }
