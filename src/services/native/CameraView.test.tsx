@@ -1,5 +1,6 @@
 import {act, renderAsync} from '@testing-library/react-native';
 import {createRef, useImperativeHandle} from 'react';
+import {AppState} from 'react-native';
 import {
   Camera,
   getDefaultCameraDevice,
@@ -41,6 +42,7 @@ async function emitCameraEvent(name, value) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   Camera.mockImplementation(FakeCamera);
   getDefaultCameraDevice.mockResolvedValue({hasTorch: true});
   usePhotoOutput.mockReturnValue({capturePhotoToFile});
@@ -78,6 +80,17 @@ it('is unavailable when the session fails', async () => {
   await emitCameraEvent('onError', new Error('Camera is disabled'));
 
   expect(onUnavailable).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['active', true],
+  ['background', false],
+])('in the app state %s sets isActive to %s', async (appState, expected) => {
+  AppState.currentState = appState;
+
+  await renderCameraView();
+
+  expect(Camera.mock.lastCall[0].isActive).toBe(expected);
 });
 
 it('turns the torch on only after the camera starts', async () => {

@@ -5,6 +5,7 @@ import {
   useImperativeHandle,
   useRef,
   useState,
+  useSyncExternalStore,
 } from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -17,6 +18,7 @@ import {
 
 import type {CameraViewProps} from '../camera';
 import {moveToTemporaryDirectory} from './fileSystem';
+import {lifecycle} from './lifecycle';
 
 /** The library's `useCameraDevice` returns undefined both while loading and without a camera. */
 function useBackCameraDevice(
@@ -56,6 +58,10 @@ export function CameraView({
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
+  const lifecycleState = useSyncExternalStore(
+    lifecycle.subscribe,
+    lifecycle.getState,
+  );
 
   useImperativeHandle(ref, () => ({
     async capturePhoto(): Promise<string> {
@@ -85,7 +91,8 @@ export function CameraView({
       device={device}
       outputs={[photoOutput]}
       orientationSource="interface"
-      isActive
+      // On Android the library would keep the camera open in the background.
+      isActive={lifecycleState !== 'background'}
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       onStarted={() => {
         setIsRunning(true);
