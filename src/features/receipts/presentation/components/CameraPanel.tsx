@@ -1,0 +1,58 @@
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {useServices} from '@/providers/ServicesContext';
+import {useForegroundEffect} from '@/providers/useForegroundEffect';
+import type {CameraHandle} from '@/services/camera';
+
+import {useCameraPermission} from '../hooks/useCameraPermission';
+import {useIsAppVisible} from '../hooks/useIsAppVisible';
+import {CameraPrompt} from './CameraPrompt';
+import {Viewfinder} from './Viewfinder';
+
+interface CameraPanelProps {
+  isFocused: boolean;
+  isBusy: boolean;
+  onCapture(camera: CameraHandle): Promise<void>;
+}
+
+/** The viewfinder, or the reason that there is none. The camera is mounted only while visible. */
+export function CameraPanel({
+  isFocused,
+  ...viewfinderProps
+}: CameraPanelProps): ReactNode {
+  const {device} = useServices();
+  const {permission, requestPermission} = useCameraPermission();
+  const isAppVisible = useIsAppVisible();
+  const [isUnavailable, setIsUnavailable] = useState(false);
+
+  // Another app may have released the camera.
+  useForegroundEffect(() => setIsUnavailable(false));
+
+  if (permission === 'undetermined') {
+    return <CameraPrompt reason="undetermined" onAction={requestPermission} />;
+  }
+  if (permission === 'denied') {
+    return (
+      <CameraPrompt reason="denied" onAction={() => device.openSettings()} />
+    );
+  }
+  if (isUnavailable) {
+    return (
+      <CameraPrompt
+        reason="unavailable"
+        onAction={() => setIsUnavailable(false)}
+      />
+    );
+  }
+  return (
+    <View className="flex-1 overflow-hidden rounded-summary bg-surface-inverse">
+      {permission === 'granted' && isFocused && isAppVisible && (
+        <Viewfinder
+          onUnavailable={() => setIsUnavailable(true)}
+          {...viewfinderProps}
+        />
+      )}
+    </View>
+  );
+}
