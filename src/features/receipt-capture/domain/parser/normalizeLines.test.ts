@@ -5,6 +5,7 @@ const normalizeLine = text => normalizeLines({text, lines: []})[0].text;
 describe('normalizeLines', () => {
   it.each([
     ['full-width and half-width forms', 'ﾚｼﾞ袋　￥１，０００', 'レジ袋 ¥1,000'],
+    ['a separate voicing mark', 'ト゛ーナツ', 'ドーナツ'],
     ['a backslash for the yen sign', '合計 \\580', '合計 ¥580'],
     ['F for the yen sign', 'お釣り F420', 'お釣り ¥420'],
     ['a space after the comma', '¥1, 580', '¥1,580'],

@@ -18,6 +18,8 @@ const JAPANESE_GAP_PATTERN = /(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ヿ一-鿿])/g;
 /** Matches `−` in `−50`, and `▲` in `値引 ▲50`. */
 const MINUS_VARIANT_PATTERN =
   /[‐-―−]|(?:[▲△] ?|(?<=^| )[ー一])(?=[¥\\]?[\d,]+\D?$)/g;
+/** Matches the separate voicing mark in `ト゛`, which NFKC alone does not combine. */
+const SPACING_VOICING_MARK_PATTERN = /[゛゜]/g;
 /** Matches `✕` in `2コ✕単98`. */
 const MULTIPLICATION_VARIANT_PATTERN = /[✕✖╳]/g;
 /** Matches `1O1`, but not the `O` in `CO2`. */
@@ -43,6 +45,9 @@ export function removeWhitespace(text: string): string {
 
 function normalizeCharacters(text: string): string {
   return text
+    .replace(SPACING_VOICING_MARK_PATTERN, mark =>
+      mark.normalize('NFKC').trim(),
+    )
     .normalize('NFKC')
     .replace(WHITESPACE_PATTERN, ' ')
     .trim()

@@ -10,7 +10,7 @@ const LEADING_TAX_MARK_PATTERN =
 const TRAILING_MARK_PATTERN =
   /(?:[ *※★☆◆◇●|:.^(-]|[([][内外軽非※*][)\]]| [内外非]|(?<![手気])軽|(?<!\d)\d{8,13})+$/;
 /** Matches `F` in `Fピーマン`. */
-const COLUMN_MARK_PATTERN = /^[内外F](?![A-Za-z\d])/;
+const COLUMN_MARK_PATTERN = /^[内外FXx](?![A-Za-z\d])/;
 
 function removeLeadingSymbols(text: string): string {
   return text.replace(LEADING_SYMBOLS_PATTERN, '');

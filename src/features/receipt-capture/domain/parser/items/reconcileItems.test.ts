@@ -63,6 +63,17 @@ describe('reconciling the items', () => {
     ).toEqual([198, 250]);
   });
 
+  it('keeps a discount that the subtotal does not include', () => {
+    const {lines} = parseRows(
+      '弁当 ¥500',
+      '値引 -100',
+      '商品合計 ¥500',
+      '8%対象 ¥400',
+    );
+
+    expect(lines).toMatchObject([{discount: 100, paidAmount: 400}]);
+  });
+
   it('ignores a discount that the price already includes', () => {
     expect(
       parseRows('弁当 ¥400', '(値引 -100)', '小計 ¥400').lines,

@@ -42,6 +42,14 @@ export function reconcileItems(
     sections[0] ?? [],
     Math.max(...expectedSums, total ?? 0),
   );
+  // A subtotal that is printed before discounts must not undo them.
+  if (
+    sumNetAmounts(firstSection) === total &&
+    firstSection.some(item => item.discount > 0)
+  ) {
+    return firstSection;
+  }
+
   const candidates = [
     ...sections
       .slice(1)

@@ -55,6 +55,7 @@ export function scoreSlopes(
       scoreWording(label.row, price.row) *
       scoreFrameHeights(label, price, baseSlope + labelSlope);
     CANDIDATE_SLOPES.forEach((slope, index) => {
+      if (Math.abs(slope - labelSlope) >= tolerance) return;
       const deviation = (slope - labelSlope) / tolerance;
       scores[index] = Math.max(
         scores[index] ?? 0,

@@ -38,9 +38,10 @@ function extendBestPath(
   rowDistance: number,
 ): Path {
   const best: Path = {slope, score: 0, previous: null};
+  const costFactor = 1 / (UNIT_COST_SLOPE_CHANGE ** 2 * rowDistance);
   for (const path of paths) {
-    const change = (slope - path.slope) / UNIT_COST_SLOPE_CHANGE;
-    const score = path.score - (change * change) / rowDistance;
+    const change = slope - path.slope;
+    const score = path.score - change * change * costFactor;
     if (best.previous === null || score > best.score) {
       best.score = score;
       best.previous = path;

@@ -19,8 +19,8 @@ function pairFromStart({labels, prices}: Block): LabelPricePair[] {
 }
 
 /**
- * Leaves the first labels unpaired, since headings precede items. Deductions
- * pair only with discount labels, which realigns the two lists after a gap.
+ * Leaves the first labels unpaired, since headings precede items. When labels
+ * are scarce, a deduction whose own label was not read takes none.
  */
 function pairFromEnd({labels, prices}: Block): LabelPricePair[] {
   const pairs: LabelPricePair[] = [];

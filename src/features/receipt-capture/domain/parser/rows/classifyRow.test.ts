@@ -60,10 +60,13 @@ describe('classifyRow', () => {
     expect(classifyRow(text).price.amount).toBe(amount);
   });
 
-  it.each(['天然水 500ml', '部門 001', '合計 18P', '合計 ¥10,000,000'])(
-    'finds no price in %s',
-    text => {
-      expect(classifyRow(text).price).toBeNull();
-    },
-  );
+  it.each([
+    '天然水 500ml',
+    '部門 001',
+    '会員 ****1234',
+    '合計 18P',
+    '合計 ¥10,000,000',
+  ])('finds no price in %s', text => {
+    expect(classifyRow(text).price).toBeNull();
+  });
 });

@@ -10,6 +10,8 @@ const ADJOINING_PRICE_PATTERN =
   /(?<=[ぁ-ヿ一-鿿)\]%]|TOTAL)(-?)(\d[\d,]+)([円※*軽内外)]{0,3})$/i;
 /** Matches `1,580` and `1580`, but not the code `0158`. */
 const AMOUNT_DIGITS_PATTERN = /^(?:0|[1-9]\d*|[1-9]\d{0,3}(?:,\d{3})+),?$/;
+/** Matches the card number `****1234`. */
+const MASKED_NUMBER_PATTERN = /[*※]{2} ?\d{3,4}$/;
 /** Matches `¥` in `¥-`. */
 const SIGN_PATTERN = /[-¥ ]/g;
 /** Matches `4602`, a misreading of `¥602`. */
@@ -26,7 +28,9 @@ export function splitPrice(text: string): LabelAndPrice {
     YEN_PRICE_PATTERN.exec(text) ??
     SEPARATE_PRICE_PATTERN.exec(text) ??
     ADJOINING_PRICE_PATTERN.exec(text);
-  if (!match) return {label: text, price: null};
+  if (!match || MASKED_NUMBER_PATTERN.test(text)) {
+    return {label: text, price: null};
+  }
 
   const [, prefix = '', digits = '', suffix = ''] = match;
   const absoluteAmount = Number(digits.replaceAll(',', ''));

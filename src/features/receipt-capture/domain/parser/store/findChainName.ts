@@ -2,6 +2,7 @@ import {CHAIN_SPELLINGS, PARENT_BRAND_SPELLINGS} from './chainSpellings';
 
 /** A shorter name can be part of another word, as `ライフ` is of `ドライフルーツ`. */
 const MIN_DISTINCTIVE_LENGTH = 6;
+const MIN_SHARED_BIGRAM_RATIO = 0.7;
 
 /** Matches the voicing mark of a decomposed `ブ`, and the `・` in `ドン・キホーテ`. */
 const UNRELIABLE_CHARACTER_PATTERN = /[\u3099\u309a]|[・'★ー-]/g;
@@ -88,4 +89,25 @@ export function findChainName(
   if (!chain) return undefined;
   const receiptKey = toSearchKey(receiptText);
   return chain.find(({key}) => receiptKey.includes(key))?.name;
+}
+
+/** Whether `text` has both ends of `key` and most of its character pairs. */
+function resemblesKey(text: string, key: string): boolean {
+  if (key.length < MIN_DISTINCTIVE_LENGTH) return false;
+  const startIndex = text.indexOf(key.slice(0, 2));
+  if (startIndex === -1 || !text.includes(key.slice(-1), startIndex))
+    return false;
+  const bigrams = Array.from({length: key.length - 1}, (_, index) =>
+    key.slice(index, index + 2),
+  );
+  const sharedCount = bigrams.filter(bigram => text.includes(bigram)).length;
+  return sharedCount >= bigrams.length * MIN_SHARED_BIGRAM_RATIO;
+}
+
+/** Returns a chain whose name is in one of `texts` with a few wrong characters. */
+export function findMisreadChainName(texts: string[]): string | undefined {
+  const searchTexts = texts.map(toSearchKey);
+  return CHAINS.flat().find(({key}) =>
+    searchTexts.some(text => resemblesKey(text, key)),
+  )?.name;
 }

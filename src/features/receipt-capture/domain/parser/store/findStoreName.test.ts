@@ -46,6 +46,28 @@ describe('the store name', () => {
     ).toBe('ヤオコー');
   });
 
+  it('is a chain whose logo was partly misread', () => {
+    expect(findStoreName('STARBVCKS', '本町店')).toBe('STARBUCKS');
+  });
+
+  it('is not a tagline', () => {
+    expect(findStoreName('手打ちそばの店', 'やぶ久')).toBe('やぶ久');
+  });
+
+  it('is not the romanized form below the name', () => {
+    expect(findStoreName('さくら屋', 'sakuraya')).toBe('さくら屋');
+  });
+
+  it('joins a logo that spans two rows', () => {
+    expect(findStoreName('HAPPY', 'マート')).toBe('HAPPY マート');
+  });
+
+  it('is the name that the footer prints before the branch', () => {
+    expect(findStoreName('本町店', '合計 ¥500', 'さくら屋 本町店')).toBe(
+      'さくら屋',
+    );
+  });
+
   it('is the issuing company when the heading has no name', () => {
     expect(findStoreName('領収書', '合計 ¥5,500', '有限会社 花よし')).toBe(
       '花よし',

@@ -1,7 +1,7 @@
 import {removeWhitespace} from '../normalizeLines';
 import {isContactText} from '../rows/metadata';
 import {isSummaryRow, type Row} from '../rows/row';
-import {findChainName} from './findChainName';
+import {findChainName, findMisreadChainName} from './findChainName';
 
 const MAX_HEADING_ROW_COUNT = 15;
 const MIN_LETTER_RATIO = 0.7;
@@ -20,9 +20,14 @@ const PHONE_SUFFIX_PATTERN = /\(?(?:(?<![A-Z])TEL|電話|☎|0\d{1,4}-\d).*$/i;
 /** Matches `** ` and ` **` in `** さくら屋 **`, and `発行者:`. */
 const DECORATION_PATTERN =
   /^(?:発行者|加盟店名?|店名|事業者名?)[ :]*|^[^\dA-Za-zぁ-ヺ一-鿿]+|[^\dA-Za-zÀ-ÿぁ-ヺー一-鿿]+$/g;
-/** Matches `毎日をもっと楽しく` and `Since 1974`. */
+/** Matches `毎日をもっと楽しく` and `手打ちそばの店`. */
 const SLOGAN_PATTERN =
-  /[を、。!]|毎度|ようこそ|^(?:since|welcome|thank)|アプリ|会員|^上?様$/i;
+  /[を、。!]|毎度|ようこそ|^(?:since|welcome|thank)|アプリ|会員|(?:のお?店|専門店|屋さん|様)$/i;
+/** Matches `マート`, the second line of a logo. */
+const NAME_ENDING_PATTERN =
+  /^(?:マート|ストアー?|薬局|食堂|商店|MART|STORE|COFFEE|CAFE)$/i;
+/** Matches `さ`. */
+const JAPANESE_LETTER_PATTERN = /[ぁ-ヺ一-鿿]/;
 /** Matches `A`, `あ` and `店`. */
 const LETTER_PATTERN = /[A-Za-zÀ-ÿぁ-ヿ一-鿿々]/g;
 
@@ -60,7 +65,19 @@ function countHeadingRows(rows: Row[]): number {
   );
 }
 
-/** The name is the last one above the branch, address or date; taglines and mall names come before it. */
+/** Taglines and mall names come above the name, and its romanized form below it. */
+function chooseName(names: string[]): string | undefined {
+  const endingIndex = names.findIndex(name => NAME_ENDING_PATTERN.test(name));
+  if (endingIndex > 0) return `${names[endingIndex - 1]} ${names[endingIndex]}`;
+  const namesWithoutBranch = names.filter(name => !BRANCH_PATTERN.test(name));
+  return (
+    names.find(name => BUSINESS_TYPE_PATTERN.test(name)) ??
+    namesWithoutBranch.findLast(name => JAPANESE_LETTER_PATTERN.test(name)) ??
+    namesWithoutBranch.at(-1)
+  );
+}
+
+/** Searches the rows above the branch, address or date. */
 function findHeadingName(headingRows: Row[]): string | undefined {
   const firstNameIndex = headingRows.findIndex(
     row => listNames([row]).length > 0,
@@ -74,13 +91,22 @@ function findHeadingName(headingRows: Row[]): string | undefined {
     detailIndex === -1 ? headingRows : headingRows.slice(0, detailIndex),
   );
   const branchIndex = names.findIndex(name => BRANCH_PATTERN.test(name));
-  const storeNames = (
-    branchIndex === -1 ? names : names.slice(0, branchIndex + 1)
-  ).map(name => name.replace(BRANCH_SUFFIX_PATTERN, ''));
-  return (
-    storeNames.find(name => BUSINESS_TYPE_PATTERN.test(name)) ??
-    storeNames.findLast(name => !BRANCH_PATTERN.test(name))
+  const storeNames =
+    branchIndex === -1 ? names : names.slice(0, branchIndex + 1);
+  return chooseName(
+    storeNames.map(name => name.replace(BRANCH_SUFFIX_PATTERN, '')),
   );
+}
+
+/** A card slip or an advertisement often repeats the branch with the store's name before it. */
+function findNameBeforeBranch(
+  rows: Row[],
+  branchName: string | undefined,
+): string | undefined {
+  if (branchName === undefined) return undefined;
+  return listNames(rows.filter(row => row.text.includes(branchName)))
+    .map(name => name.slice(0, name.indexOf(branchName)).trim())
+    .find(isNameLike);
 }
 
 /** Prefers a known chain, then the name in the heading, then the issuing company, then the branch. */
@@ -99,6 +125,9 @@ export function findStoreName(
     row =>
       COMPANY_PATTERN.test(row.text) || BUSINESS_TYPE_PATTERN.test(row.text),
   );
+  const contactRows = storeRows.filter(
+    row => row.kind === 'metadata' && isContactText(row.text),
+  );
   const branchName = listNames(headingRows).find(name =>
     BRANCH_PATTERN.test(name),
   );
@@ -114,8 +143,11 @@ export function findStoreName(
   const mayBeChain = branchName !== undefined || headingName === undefined;
   return (
     findChainIn(headingRows) ??
-    findChainIn(mayBeChain ? [...companyRows, ...storeRows] : companyRows) ??
+    findChainIn([...companyRows, ...contactRows]) ??
+    findMisreadChainName(headingRows.map(row => row.text)) ??
+    findChainIn(mayBeChain ? storeRows : []) ??
     headingName ??
+    findNameBeforeBranch(storeRows, branchName) ??
     listNames(companyRows)[0] ??
     branchName ??
     null
