@@ -11,6 +11,9 @@ test('settings', async ({page, t, captureScreen}) => {
 
   await aboutRow.click();
   await captureScreen('settings-about');
+
+  await page.getByRole('button', {name: t('about.licenses')}).click();
+  await captureScreen('settings-licenses');
 });
 
 test('lock', async ({page, t, captureScreen}) => {

@@ -1,3 +1,4 @@
 import {AboutScreen} from './screens/AboutScreen';
+import {LicensesScreen} from './screens/LicensesScreen';
 
-export const SETTINGS_ROUTES = {About: AboutScreen};
+export const SETTINGS_ROUTES = {About: AboutScreen, Licenses: LicensesScreen};

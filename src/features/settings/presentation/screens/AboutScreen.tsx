@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +20,7 @@ import {
 } from '@/components/ui';
 
 import {version} from '../../../../../package.json';
+import {LinkRow} from '../components/LinkRow';
 
 const PRIVACY_TOPICS = [
   {key: 'storage', icon: Smartphone},
@@ -28,6 +31,7 @@ const PRIVACY_TOPICS = [
 
 export function AboutScreen(): ReactNode {
   const {t} = useTranslation();
+  const {navigate} = useNavigation();
 
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
@@ -54,6 +58,13 @@ export function AboutScreen(): ReactNode {
             leading={<IconTile icon={icon} />}
           />
         ))}
+      </Card>
+      <Card className="mt-4">
+        <LinkRow
+          icon={ScrollText}
+          title={t('about.licenses')}
+          onPress={() => navigate('Licenses')}
+        />
       </Card>
     </Screen>
   );
