@@ -17,7 +17,8 @@ export async function renderApp({
   seed,
 } = {}) {
   const connection = await services.sqlEngine.openConnection();
-  const sqlEngine = {openConnection: async () => connection};
+  const sharedConnection = {...connection, close: async () => {}};
+  const sqlEngine = {openConnection: async () => sharedConnection};
   const database = await openDatabase(sqlEngine);
   await seed?.(database, services);
   if (settings) {
