@@ -6,6 +6,7 @@ import {getCalendarMonth, shiftMonth, toIsoDate} from '@/utils/dates';
 import {addSampleBudgets} from './budgets';
 import {addSampleKitchen} from './kitchen';
 import {addSampleLedger} from './ledger';
+import {addSamplePresets} from './presets';
 import {addSampleReceipt} from './receipt';
 
 interface SampleDataOptions {
@@ -27,6 +28,7 @@ export async function loadSampleData(
   await database.transaction().execute(async transaction => {
     const context = {transaction, services, today, startDate, localize};
     await addSampleLedger(context);
+    await addSamplePresets(context);
     await addSampleBudgets(context);
     await addSampleKitchen(context);
     await addSampleReceipt(context, receiptImagePath);

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BackupReminder} from '@/features/backup/presentation/components/BackupReminder';
 import {useUrgentItemCount} from '@/features/fridge/presentation/hooks/useUrgentItemCount';
 import {FridgeScreen} from '@/features/fridge/presentation/screens/FridgeScreen';
+import type {LedgerTabParams} from '@/features/ledger/presentation/hooks/useLedgerTab';
 import {LedgerScreen} from '@/features/ledger/presentation/screens/LedgerScreen';
 import {ScanScreen} from '@/features/receipt-capture/presentation/screens/ScanScreen';
 import {SettingsScreen} from '@/features/settings/presentation/screens/SettingsScreen';
@@ -23,7 +24,10 @@ import {FONT_FAMILIES} from '@/theme/tokens';
 
 import {TabButton, TabIcon, type TabName} from './TabButton';
 
-type TabParamList = Record<TabName, undefined>;
+type TabParamList = {Ledger: LedgerTabParams} & Record<
+  Exclude<TabName, 'Ledger'>,
+  undefined
+>;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

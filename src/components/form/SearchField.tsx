@@ -10,7 +10,7 @@ import {TextField, type TextFieldProps} from './TextField';
 
 interface SearchFieldProps extends Pick<
   TextFieldProps,
-  'placeholder' | 'autoFocus' | 'className'
+  'defaultValue' | 'placeholder' | 'autoFocus' | 'className'
 > {
   onChangeText(text: string): void;
 }
@@ -21,7 +21,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const {t} = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const [hasText, setHasText] = useState(false);
+  const [hasText, setHasText] = useState(Boolean(props.defaultValue));
 
   function changeText(text: string): void {
     setHasText(text !== '');
