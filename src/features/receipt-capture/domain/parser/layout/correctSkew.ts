@@ -1,4 +1,4 @@
-import {scoreSlopes} from './scoreSlopes';
+import {listSlopeCandidates} from './listSlopeCandidates';
 import {getMedian, sortTopToBottom, type TextBox} from './textBox';
 import {traceSlopes} from './traceSlopes';
 
@@ -71,7 +71,7 @@ function levelBoxes(skewedBoxes: TextBox[], baseSlope: number): LevelledLayout {
       );
       return {
         position: box.y / textHeight,
-        scores: scoreSlopes(box, nearbyBoxes, baseSlope, textHeight),
+        candidates: listSlopeCandidates(box, nearbyBoxes, baseSlope),
       };
     }),
   );

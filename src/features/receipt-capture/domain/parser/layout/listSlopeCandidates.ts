@@ -1,7 +1,9 @@
 import {canTakePrice, isSummaryRow, type Row} from '../rows/row';
 import {areSideBySide, type TextBox} from './textBox';
-import {CANDIDATE_SLOPES, MAX_CANDIDATE_SLOPE} from './traceSlopes';
+import type {SlopeCandidate} from './traceSlopes';
 
+/** About 11 degrees. */
+const MAX_SLOPE = 0.2;
 const CERTAIN_LABEL_SCORE = 1.5;
 const POSSIBLE_LABEL_SCORE = 1;
 const UNLIKELY_LABEL_SCORE = 0.1;
@@ -33,35 +35,25 @@ function scoreFrameHeights(
 }
 
 /**
- * Scores each candidate slope by the best label that it leads to from `price`.
- * Position alone cannot tell the true slope from one that reaches the next
- * row, so the wording and the frame heights count too. `baseSlope` has already
- * been removed from the positions.
+ * Returns the slope from each nearby label to `price`. Position alone cannot
+ * tell the true slope from one that reaches the next row, so the score comes
+ * from the wording and the frame heights. `baseSlope` has already been removed
+ * from the positions.
  */
-export function scoreSlopes(
+export function listSlopeCandidates(
   price: TextBox,
   nearbyBoxes: TextBox[],
   baseSlope: number,
-  textHeight: number,
-): number[] {
-  const scores = CANDIDATE_SLOPES.map(() => 0);
-  for (const label of nearbyBoxes) {
-    if (label.x >= price.x || !areSideBySide(label, price)) continue;
-    const labelSlope = (price.y - label.y) / (price.x - label.x);
-    const tolerance = textHeight / 2 / (price.x - label.x);
-    if (Math.abs(labelSlope) > MAX_CANDIDATE_SLOPE + tolerance) continue;
-
-    const labelScore =
-      scoreWording(label.row, price.row) *
-      scoreFrameHeights(label, price, baseSlope + labelSlope);
-    CANDIDATE_SLOPES.forEach((slope, index) => {
-      if (Math.abs(slope - labelSlope) >= tolerance) return;
-      const deviation = (slope - labelSlope) / tolerance;
-      scores[index] = Math.max(
-        scores[index] ?? 0,
-        labelScore * (1 - deviation * deviation),
-      );
-    });
-  }
-  return scores;
+): SlopeCandidate[] {
+  return nearbyBoxes
+    .filter(label => label.x < price.x && areSideBySide(label, price))
+    .map(label => {
+      const slope = (price.y - label.y) / (price.x - label.x);
+      const labelScore =
+        scoreWording(label.row, price.row) *
+        scoreFrameHeights(label, price, baseSlope + slope);
+      // Subtracting the square lets the smaller correction win a tie.
+      return {slope, score: labelScore - slope * slope};
+    })
+    .filter(({slope}) => Math.abs(slope) <= MAX_SLOPE);
 }
