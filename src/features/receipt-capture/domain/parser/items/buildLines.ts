@@ -9,7 +9,7 @@ import {applyInlineQuantities} from './quantity';
 /** Matches `内` (tax included) and `非` (tax exempt). */
 const NO_ADDED_TAX_MARK_PATTERN = /[内非込]/;
 
-export interface Pricing {
+interface Pricing {
   reducedTaxMarks: Set<string>;
   /** True when the tax breakdown puts every item at the reduced rate. */
   isAllReducedTax: boolean;

@@ -23,7 +23,7 @@ const TRAILING_COLUMN_PATTERN = / ([1-9]\d?) ?[個コ]?$/;
 /** Matches `2 ` in `2 生ビール`. */
 const LEADING_COLUMN_PATTERN = /^([1-9]\d?) ?[x×]? /i;
 
-export interface Factors {
+interface Factors {
   count: number;
   unitPrice: number | null;
 }

@@ -11,13 +11,13 @@ export interface SlopeCandidate {
   score: number;
 }
 
-export interface PriceEvidence {
+interface PriceEvidence {
   /** The vertical position of the price, in text heights. */
   position: number;
   candidates: SlopeCandidate[];
 }
 
-export interface SlopeTrace {
+interface SlopeTrace {
   slopes: number[];
   score: number;
 }

@@ -9,7 +9,7 @@ export interface Block {
   prices: PricedRow[];
 }
 
-export type LabelPricePair = [labelRow: Row, priceRow: PricedRow];
+type LabelPricePair = [labelRow: Row, priceRow: PricedRow];
 
 function pairFromStart({labels, prices}: Block): LabelPricePair[] {
   return labels.flatMap((label, index): LabelPricePair[] => {

@@ -17,7 +17,7 @@ const SIGN_PATTERN = /[-¥ ]/g;
 /** Matches `4602`, a misreading of `¥602`. */
 const YEN_SIGN_AS_DIGIT_PATTERN = /^[41]([1-9]\d*)$/;
 
-export interface LabelAndPrice {
+interface LabelAndPrice {
   label: string;
   price: Price | null;
 }

@@ -12,7 +12,7 @@ const MIN_AGREEING_SOURCES = 2;
 const MAX_PLAUSIBLE_RATIO = 3;
 const MAX_TAX_FACTOR = 1.1;
 
-export interface TotalReading {
+interface TotalReading {
   amount: number | null;
   isConfident: boolean;
 }

@@ -11,7 +11,7 @@ const INCLUDED_TAX_PATTERN = /内|うち|含|込|incl/i;
 /** Matches `外税` and `小計(税抜8%)`. */
 const ADDED_TAX_PATTERN = /(?<!対象)外|税抜|税別/;
 
-export interface RatedAmount {
+interface RatedAmount {
   amount: number;
   percent: number | null;
   label: string;
