@@ -24,6 +24,8 @@ export interface CategoryRow {
   icon: EmojiName;
   color: PaletteColor;
   sortOrder: number;
+  /** The CSV import that created the row. */
+  importBatchId: string | null;
 }
 
 export interface BudgetRow {
@@ -55,6 +57,8 @@ export interface PaymentMethodRow {
   defaultKey: DefaultPaymentMethodKey | null;
   defaultAccountId: string | null;
   sortOrder: number;
+  /** The CSV import that created the row. */
+  importBatchId: string | null;
 }
 
 /** The columns that presets and fixed-cost rules copy into the entries they create. */
@@ -110,6 +114,8 @@ export interface EntryRow extends EntryClassification {
   /** The month for which a rule posted this entry. It remains after the rule is deleted. */
   fixedMonth: IsoMonth | null;
   importBatchId: string | null;
+  /** Identifies the CSV row that the entry came from, also after an edit. */
+  importFingerprint: string | null;
   searchText: string;
   createdAt: string;
 }

@@ -10,7 +10,6 @@ import {FIXED_COST_ROUTES} from '@/features/fixed-costs/presentation/routes';
 import {FRIDGE_ROUTES} from '@/features/fridge/presentation/routes';
 import {LEDGER_ROUTES} from '@/features/ledger/presentation/routes';
 import {RECEIPT_CAPTURE_ROUTES} from '@/features/receipt-capture/presentation/routes';
-import {RECEIPT_ROUTES} from '@/features/receipts/presentation/routes';
 import {SETTINGS_ROUTES} from '@/features/settings/presentation/routes';
 import {SHELF_LIFE_ROUTES} from '@/features/shelf-life/presentation/routes';
 import {SHOPPING_ROUTES} from '@/features/shopping/presentation/routes';
@@ -33,7 +32,6 @@ export const RootStack = createNativeStackNavigator({
     ...FRIDGE_ROUTES,
     ...LEDGER_ROUTES,
     ...RECEIPT_CAPTURE_ROUTES,
-    ...RECEIPT_ROUTES,
     ...SETTINGS_ROUTES,
     ...SHELF_LIFE_ROUTES,
     ...SHOPPING_ROUTES,

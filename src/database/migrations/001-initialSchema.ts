@@ -16,6 +16,7 @@ export const INITIAL_SCHEMA = [
     icon TEXT NOT NULL,
     color TEXT NOT NULL,
     sortOrder INTEGER NOT NULL,
+    importBatchId TEXT,
     CHECK (name IS NOT NULL OR defaultKey IS NOT NULL)
   ) STRICT`,
 
@@ -48,6 +49,7 @@ export const INITIAL_SCHEMA = [
     defaultKey TEXT UNIQUE,
     defaultAccountId TEXT REFERENCES accounts ON DELETE SET NULL,
     sortOrder INTEGER NOT NULL,
+    importBatchId TEXT,
     CHECK (name IS NOT NULL OR defaultKey IS NOT NULL)
   ) STRICT`,
 
@@ -95,6 +97,7 @@ export const INITIAL_SCHEMA = [
     fixedRuleId TEXT REFERENCES fixedRules ON DELETE SET NULL,
     fixedMonth TEXT CHECK (fixedMonth LIKE '____-__'),
     importBatchId TEXT,
+    importFingerprint TEXT,
     searchText TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     CHECK (fixedRuleId IS NULL OR fixedMonth IS NOT NULL)
