@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+
+import {useDatabase} from '@/providers/DatabaseContext';
+import {
+  useRequestConfirmation,
+  useShowToast,
+} from '@/providers/OverlayProvider';
+import {useServices} from '@/providers/ServicesContext';
+import {useSettingsStore} from '@/providers/SettingsProvider';
+
+import {deleteAllData} from '../../data/deleteAllData';
+import type {Progress, ProgressListener} from '../../domain/progress';
+import {useProgress} from './useProgress';
+import {useResetScreens} from './useResetScreens';
+
+interface DeleteAll {
+  progress: Progress | null;
+  /** Asks for confirmation first. */
+  requestDeletion(): Promise<void>;
+}
+
+export function useDeleteAll(): DeleteAll {
+  const {t} = useTranslation();
+  const database = useDatabase();
+  const services = useServices();
+  const settingsStore = useSettingsStore();
+  const requestConfirmation = useRequestConfirmation();
+  const showToast = useShowToast();
+  const resetScreens = useResetScreens();
+  const {progress, runWithProgress} = useProgress();
+
+  async function deleteData(onProgress: ProgressListener): Promise<void> {
+    const {isComplete} = await deleteAllData(
+      database,
+      services,
+      settingsStore,
+      onProgress,
+    );
+    await resetScreens({
+      messageKey: isComplete ? 'deleteAll.done' : 'deleteAll.incomplete',
+      isError: !isComplete,
+    });
+  }
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('deleteAll.confirmation.title'),
+      message: t('deleteAll.confirmation.message'),
+      confirmLabel: t('deleteAll.confirmation.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await runWithProgress('deleteAll', deleteData).catch(() =>
+      showToast({message: t('deleteAll.failed'), isError: true}),
+    );
+  }
+
+  return {progress, requestDeletion};
+}
