@@ -1,20 +1,21 @@
 import type {Database} from '@/database/database';
 import {isEntryInRange, SPENDING_SUM} from '@/database/entryExpressions';
-import {PURPOSES, type Purpose} from '@/database/enums';
+import type {Purpose} from '@/database/enums';
 import type {DateRange} from '@/utils/dates';
 
-/** Spending net of refunds by category id. A category without entries is absent. */
+import type {SpendingByCategory} from '../domain/spendingByCategory';
+
 export async function getSpendingByCategory(
   database: Database,
   range: DateRange,
   purpose?: Purpose,
-): Promise<Map<string, number>> {
-  const rows = await database
+): Promise<SpendingByCategory> {
+  let query = database
     .selectFrom('entries')
     .select(['categoryId', SPENDING_SUM.as('spending')])
     .where(isEntryInRange(range))
-    .where('purpose', 'in', purpose ? [purpose] : PURPOSES)
-    .groupBy('categoryId')
-    .execute();
+    .groupBy('categoryId');
+  if (purpose) query = query.where('purpose', '=', purpose);
+  const rows = await query.execute();
   return new Map(rows.map(row => [row.categoryId, row.spending]));
 }

@@ -9,7 +9,7 @@ export function getBudgetLevel(spending: number, budget: number): BudgetLevel {
   return 'normal';
 }
 
-/** Rounds without crossing a level's boundary: 79.9% is 79, and 100.1% is 101. */
+/** Rounds down, except that 100.1% is 101, so the figure always agrees with the level. */
 export function getBudgetPercentage(spending: number, budget: number): number {
   const percentage = (Math.max(spending, 0) * 100) / budget;
   return spending > budget

@@ -1,1 +1,3 @@
-export const BUDGET_ROUTES = {};
+import {BudgetsScreen} from './screens/BudgetsScreen';
+
+export const BUDGET_ROUTES = {Budgets: BudgetsScreen};
