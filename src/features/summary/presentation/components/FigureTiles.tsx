@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Card, Text, type TextColor} from '@/components/ui';
+
+export interface Figure {
+  label: string;
+  text: string;
+  color?: TextColor;
+}
+
+interface FigureTilesProps {
+  figures: readonly Figure[];
+}
+
+/** Labelled figures side by side. They wrap when an amount is too wide. */
+export function FigureTiles({figures}: FigureTilesProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {figures.map(({label, text, color}) => (
+        <Card key={label} accessible className="min-w-[45%] grow px-3.5 py-2.5">
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Text variant="heading" color={color}>
+            {text}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
