@@ -6,7 +6,7 @@ import {normalizeText} from '@/utils/normalizeText';
 
 import type {EntryFilter} from '../domain/entryFilter';
 
-type EntryQuery = SelectQueryBuilder<Tables, 'entries', object>;
+export type EntryQuery = SelectQueryBuilder<Tables, 'entries', object>;
 
 /** Matches the space in `market eggs`. */
 const WHITESPACE_PATTERN = /\s+/;

@@ -19,6 +19,7 @@ function buildEntry(input: EntryInput & EntryOrigin): Entry {
     fixedRuleId: null,
     fixedMonth: null,
     importBatchId: null,
+    importFingerprint: null,
     ...input,
     id: createId(),
     searchText: normalizeText(input.note),
@@ -100,4 +101,14 @@ export async function updateEntry(
   await insertEntries(database, [
     {...entry, ...input, searchText: normalizeText(input.note)},
   ]);
+}
+
+export async function deleteImportedEntries(
+  database: Database,
+  importBatchId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('entries')
+    .where('importBatchId', '=', importBatchId)
+    .execute();
 }

@@ -8,7 +8,7 @@ import type {DateRange} from '@/utils/dates';
 
 import type {EntryFilter} from '../domain/entryFilter';
 import type {DayTotals, EntryTotals, FilterTotals} from '../domain/entryTotals';
-import {selectFilteredEntries} from './entryFilterQuery';
+import {selectFilteredEntries, type EntryQuery} from './entryFilterQuery';
 
 const TOTAL_COLUMNS = [SPENDING_SUM.as('spending'), INCOME_SUM.as('income')];
 
@@ -24,18 +24,22 @@ export function getEntryTotals(
 }
 
 /** In date order. Days without an entry are omitted. */
+export function sumEntriesByDay(query: EntryQuery): Promise<DayTotals[]> {
+  return query
+    .select('date')
+    .select(TOTAL_COLUMNS)
+    .groupBy('date')
+    .orderBy('date')
+    .execute();
+}
+
 export function listDayTotals(
   database: Database,
   range: DateRange,
 ): Promise<DayTotals[]> {
-  return database
-    .selectFrom('entries')
-    .select('date')
-    .select(TOTAL_COLUMNS)
-    .where(isEntryInRange(range))
-    .groupBy('date')
-    .orderBy('date')
-    .execute();
+  return sumEntriesByDay(
+    database.selectFrom('entries').where(isEntryInRange(range)),
+  );
 }
 
 export function getFilterTotals(

@@ -32,7 +32,10 @@ export type EntryInput = Pick<
 
 /** Set when a fixed-cost rule or a CSV import creates the entry. */
 export type EntryOrigin = Partial<
-  Pick<Entry, 'fixedRuleId' | 'fixedMonth' | 'importBatchId'>
+  Pick<
+    Entry,
+    'fixedRuleId' | 'fixedMonth' | 'importBatchId' | 'importFingerprint'
+  >
 >;
 
 /** The fields that entries share with presets, fixed-cost rules and receipt reviews. */
@@ -46,6 +49,16 @@ export const entryClassificationSchema = z.object({
   accountId: z.string().nullable(),
   purpose: z.enum(PURPOSES).nullable(),
 });
+
+type Classification = z.output<typeof entryClassificationSchema>;
+
+/** Its category can still be unselected. */
+export type ClassificationDraft = z.input<typeof entryClassificationSchema>;
+
+export function getClassification(record: Classification): Classification {
+  const {kind, categoryId, paymentMethodId, accountId, purpose} = record;
+  return {kind, categoryId, paymentMethodId, accountId, purpose};
+}
 
 /** An entry before validation. */
 export interface EntryDraft extends Omit<EntryInput, 'amount' | 'categoryId'> {
@@ -67,6 +80,17 @@ export function createEntrySchema(
 /** Expenses and refunds use expense categories, and only they have a purpose. */
 export function getCategoryKind(kind: EntryKind): CategoryKind {
   return kind === 'expense' || kind === 'refund' ? 'expense' : 'income';
+}
+
+/** Resets the category and the purpose when `kind` crosses between spending and income. */
+export function changeKind<Draft extends ClassificationDraft>(
+  draft: Draft,
+  kind: EntryKind,
+): Draft {
+  const categoryKind = getCategoryKind(kind);
+  if (categoryKind === getCategoryKind(draft.kind)) return {...draft, kind};
+  const purpose = categoryKind === 'expense' ? 'living' : null;
+  return {...draft, kind, categoryId: null, purpose};
 }
 
 /** The amount by which the entry changes its account's balance. */

@@ -38,3 +38,9 @@ export function findMatchingCategoryIds(
     )
     .map(category => category.id);
 }
+
+/** Whether any field other than `searchText` is set. */
+export function hasConditions(filter: EntryFilter): boolean {
+  const {searchText, ...conditions} = filter;
+  return Object.values(conditions).some(value => value !== undefined);
+}

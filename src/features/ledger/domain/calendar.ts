@@ -1,0 +1,41 @@
+import {
+  addDaysToDate,
+  countDaysBetween,
+  toLocalNoon,
+  type DateRange,
+  type IsoDate,
+} from '@/utils/dates';
+import {formatInteger} from '@/utils/money';
+
+const DAYS_PER_WEEK = 7;
+
+/** `+99,999` is the longest text that fits in a day cell. */
+const MAX_EXACT_AMOUNT = 99_999;
+const SIGNIFICANT_DIGIT_COUNT = 3;
+
+/** The Sunday-to-Saturday weeks that cover `range`, including the dates just outside it. */
+export function listCalendarWeeks(range: DateRange): IsoDate[][] {
+  const firstSunday = addDaysToDate(
+    range.start,
+    -toLocalNoon(range.start).getDay(),
+  );
+  const dayCount = countDaysBetween(firstSunday, range.end) + 1;
+  return Array.from(
+    {length: Math.ceil(dayCount / DAYS_PER_WEEK)},
+    (_week, weekIndex) =>
+      Array.from({length: DAYS_PER_WEEK}, (_day, dayIndex) =>
+        addDaysToDate(firstSunday, weekIndex * DAYS_PER_WEEK + dayIndex),
+      ),
+  );
+}
+
+/** `348000` becomes `348k`, or `34.8万` in Japanese. Hermes has no compact notation on iOS. */
+export function formatCompactAmount(amount: number, language: string): string {
+  if (amount < 0) return `−${formatCompactAmount(-amount, language)}`;
+  if (amount <= MAX_EXACT_AMOUNT) return formatInteger(amount);
+  const rounded = Number(amount.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  if (language === 'ja') {
+    return rounded < 1e8 ? `${rounded / 1e4}万` : `${rounded / 1e8}億`;
+  }
+  return rounded < 1e6 ? `${rounded / 1e3}k` : `${rounded / 1e6}M`;
+}

@@ -1,0 +1,48 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {EmojiCircle, Icon, Text} from '@/components/ui';
+import {
+  getCategoryName,
+  type Category,
+} from '@/features/categories/domain/category';
+
+interface CategoryTileProps {
+  /** Without it, the tile reads "More". */
+  category: Category | undefined;
+  isSelected: boolean;
+}
+
+export function CategoryTile({
+  category,
+  isSelected,
+}: CategoryTileProps): ReactNode {
+  const {t} = useTranslation();
+  const stateClass = isSelected
+    ? 'border-primary bg-surface'
+    : 'border-background bg-background';
+
+  return (
+    <View
+      className={`items-center gap-0.5 rounded-control border-2 py-1 ${stateClass}`}>
+      {category ? (
+        <EmojiCircle name={category.icon} color={category.color} size={40} />
+      ) : (
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-border">
+          <Icon icon={Ellipsis} />
+        </View>
+      )}
+      <Text
+        variant="micro"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}>
+        {category
+          ? getCategoryName(category, t)
+          : t('entryForm.moreCategories')}
+      </Text>
+    </View>
+  );
+}

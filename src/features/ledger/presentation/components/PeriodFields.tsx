@@ -1,0 +1,67 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {DateField, SelectField} from '@/components/form';
+import {useSetting} from '@/providers/SettingsProvider';
+import {useToday} from '@/providers/TodayProvider';
+
+import {
+  changeEndDate,
+  changeStartDate,
+  getNamedPeriods,
+  PERIOD_NAMES,
+  type FilterPeriod,
+} from '../../domain/filterPeriod';
+
+interface PeriodFieldsProps {
+  period: FilterPeriod;
+  onChange(period: FilterPeriod): void;
+}
+
+/** Offers the common periods. It reads "Choose" while the dates match none of them. */
+export function PeriodField({period, onChange}: PeriodFieldsProps): ReactNode {
+  const {t} = useTranslation();
+  const periods = getNamedPeriods(useToday(), useSetting('monthStartDay'));
+  const selectedName = PERIOD_NAMES.find(
+    name =>
+      periods[name].startDate === period.startDate &&
+      periods[name].endDate === period.endDate,
+  );
+
+  return (
+    <SelectField
+      label={t('entryFilter.period')}
+      options={PERIOD_NAMES.map(name => ({
+        value: name,
+        label: t(`entryFilter.periods.${name}`),
+      }))}
+      value={selectedName ?? null}
+      className="flex-1"
+      onChange={name => onChange(periods[name])}
+    />
+  );
+}
+
+export function DateRangeFields({
+  period,
+  onChange,
+}: PeriodFieldsProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row gap-2">
+      <DateField
+        label={t('entryFilter.startDate')}
+        value={period.startDate ?? null}
+        className="flex-1"
+        onChange={date => onChange(changeStartDate(period, date))}
+      />
+      <DateField
+        label={t('entryFilter.endDate')}
+        value={period.endDate ?? null}
+        className="flex-1"
+        onChange={date => onChange(changeEndDate(period, date))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import {useEffect, useState} from 'react';
+import {Keyboard, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+/** The safe-area heights, in points, from which the form fits without scrolling. */
+const TWO_ROW_MIN_HEIGHT = 720;
+const THREE_ROW_MIN_HEIGHT = 810;
+
+interface EntryFormLayout {
+  categoryRowCount: number;
+  isShortScreen: boolean;
+  /** While true, the system keyboard replaces the keypad. */
+  isNoteFocused: boolean;
+  setIsNoteFocused(isFocused: boolean): void;
+}
+
+function getCategoryRowCount(safeAreaHeight: number): number {
+  if (safeAreaHeight >= THREE_ROW_MIN_HEIGHT) return 3;
+  return safeAreaHeight >= TWO_ROW_MIN_HEIGHT ? 2 : 1;
+}
+
+export function useEntryFormLayout(): EntryFormLayout {
+  const {height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const categoryRowCount = getCategoryRowCount(
+    height - insets.top - insets.bottom,
+  );
+
+  // Android's Back button hides the keyboard without blurring the input.
+  useEffect(() => {
+    if (!isNoteFocused) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      Keyboard.dismiss(),
+    );
+    return () => subscription.remove();
+  }, [isNoteFocused]);
+
+  return {
+    categoryRowCount,
+    isShortScreen: categoryRowCount === 1,
+    isNoteFocused,
+    setIsNoteFocused,
+  };
+}
