@@ -1,1 +1,3 @@
-export const RECEIPT_CAPTURE_ROUTES = {};
+import {ReceiptReviewScreen} from './screens/ReceiptReviewScreen';
+
+export const RECEIPT_CAPTURE_ROUTES = {ReceiptReview: ReceiptReviewScreen};

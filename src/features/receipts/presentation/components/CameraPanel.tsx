@@ -11,16 +11,12 @@ import {CameraPrompt} from './CameraPrompt';
 import {Viewfinder} from './Viewfinder';
 
 interface CameraPanelProps {
-  isFocused: boolean;
   isBusy: boolean;
   onCapture(camera: CameraHandle): Promise<void>;
 }
 
 /** The viewfinder, or the reason that there is none. The camera is mounted only while visible. */
-export function CameraPanel({
-  isFocused,
-  ...viewfinderProps
-}: CameraPanelProps): ReactNode {
+export function CameraPanel(props: CameraPanelProps): ReactNode {
   const {device} = useServices();
   const {permission, requestPermission} = useCameraPermission();
   const isAppVisible = useIsAppVisible();
@@ -47,11 +43,8 @@ export function CameraPanel({
   }
   return (
     <View className="flex-1 overflow-hidden rounded-summary bg-surface-inverse">
-      {permission === 'granted' && isFocused && isAppVisible && (
-        <Viewfinder
-          onUnavailable={() => setIsUnavailable(true)}
-          {...viewfinderProps}
-        />
+      {permission === 'granted' && isAppVisible && (
+        <Viewfinder onUnavailable={() => setIsUnavailable(true)} {...props} />
       )}
     </View>
   );

@@ -10,8 +10,6 @@ import {useReceiptPhoto} from '../hooks/useReceiptPhoto';
 import {CameraPanel} from './CameraPanel';
 
 interface PhotoCaptureProps {
-  /** The camera is unmounted while this is false. */
-  isFocused?: boolean;
   /** A second button, beside the one that picks a photo. */
   secondaryAction?: ReactNode;
   onStored(imageFileName: string): unknown;
@@ -19,7 +17,6 @@ interface PhotoCaptureProps {
 
 /** Takes or picks a receipt photo. Fills its parent. */
 export function PhotoCapture({
-  isFocused = true,
   secondaryAction,
   onStored,
 }: PhotoCaptureProps): ReactNode {
@@ -33,11 +30,7 @@ export function PhotoCapture({
 
   return (
     <View className="flex-1 gap-3">
-      <CameraPanel
-        isFocused={isFocused}
-        isBusy={isBusy}
-        onCapture={takePhoto}
-      />
+      <CameraPanel isBusy={isBusy} onCapture={takePhoto} />
       {failure && (
         <Notice
           variant="error"
