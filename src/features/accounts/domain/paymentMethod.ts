@@ -1,8 +1,29 @@
 import type {TFunction} from 'i18next';
 
+import type {DefaultPaymentMethodKey} from '@/database/enums';
 import type {PaymentMethodRow} from '@/database/tables';
+import type {EmojiName} from '@/theme/emoji';
+import type {PaletteColor} from '@/theme/tokens';
 
 export type PaymentMethod = PaymentMethodRow;
+
+export type PaymentMethodInput = Pick<
+  PaymentMethod,
+  'name' | 'defaultAccountId'
+>;
+
+interface Appearance {
+  icon: EmojiName;
+  color: PaletteColor;
+}
+
+const APPEARANCES: Record<DefaultPaymentMethodKey, Appearance> = {
+  cash: {icon: 'banknote', color: 'green'},
+  card: {icon: 'creditCard', color: 'yellow'},
+  eMoney: {icon: 'phone', color: 'violet'},
+  bankTransfer: {icon: 'bank', color: 'indigo'},
+  unspecified: {icon: 'coin', color: 'slate'},
+};
 
 /** A default payment method follows the language until it is renamed. */
 export function getPaymentMethodName(
@@ -10,4 +31,10 @@ export function getPaymentMethodName(
   t: TFunction,
 ): string {
   return name ?? t(`defaultPaymentMethods.${defaultKey ?? 'unspecified'}`);
+}
+
+export function getPaymentMethodAppearance({
+  defaultKey,
+}: Pick<PaymentMethod, 'defaultKey'>): Appearance {
+  return APPEARANCES[defaultKey ?? 'unspecified'];
 }

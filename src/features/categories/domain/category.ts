@@ -6,6 +6,11 @@ export interface Category extends Omit<CategoryRow, 'isFood'> {
   isFood: boolean;
 }
 
+export type CategoryInput = Pick<
+  Category,
+  'name' | 'isFood' | 'icon' | 'color'
+>;
+
 /** A default category follows the language until it is renamed. */
 export function getCategoryName(
   {name, defaultKey}: Pick<Category, 'name' | 'defaultKey'>,

@@ -5,7 +5,7 @@ import {getCalendarMonth, type IsoDate} from '@/utils/dates';
 
 import {getNextDate, listDueDates} from './schedule';
 
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 
 export interface FixedRule extends Omit<FixedRuleRow, 'active'> {
   isActive: boolean;

@@ -1,0 +1,20 @@
+import type {Category} from '@/features/categories/domain/category';
+import type {IsoDate} from '@/utils/dates';
+
+export type MovementOrigin =
+  | {type: 'entry'; entryId: string; category: Category}
+  | {type: 'transfer'; transferId: string; otherAccountName: string}
+  | {type: 'adjustment'};
+
+/** An account move as the account's history shows it. */
+export interface Movement {
+  id: string;
+  date: IsoDate;
+  createdAt: string;
+  amount: number;
+  /** The account's balance after this move. */
+  runningBalance: number;
+  /** The entry's note, or the move's own memo. */
+  memo: string;
+  origin: MovementOrigin;
+}

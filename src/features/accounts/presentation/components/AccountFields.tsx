@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ControlledTextField} from '@/components/form';
+import {ColorField, IconField} from '@/components/form/AppearanceFields';
+import {EmojiCircle} from '@/components/ui';
+
+import type {Account} from '../../domain/account';
+import {
+  ACCOUNT_ICONS,
+  type AccountDraft,
+  type AccountFormInput,
+} from '../../domain/accountDraft';
+import type {PaymentMethod} from '../../domain/paymentMethod';
+import {ControlledSignedAmountField} from './ControlledSignedAmountField';
+import {LinkedMethodsField} from './LinkedMethodsField';
+
+interface AccountFieldsProps {
+  control: Control<AccountDraft, unknown, AccountFormInput>;
+  account: Account | null;
+  paymentMethods: PaymentMethod[];
+}
+
+export function AccountFields({
+  control,
+  account,
+  paymentMethods,
+}: AccountFieldsProps): ReactNode {
+  const {t} = useTranslation();
+  const {field: icon} = useController({control, name: 'icon'});
+  const {field: color} = useController({control, name: 'color'});
+  const {field: methodIds} = useController({control, name: 'paymentMethodIds'});
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <EmojiCircle name={icon.value} color={color.value} size={72} />
+        <ControlledTextField
+          control={control}
+          name="name"
+          label={t('common.name')}
+          placeholder={t('accounts.namePlaceholder')}
+          className="flex-1"
+        />
+      </View>
+      <ControlledSignedAmountField
+        control={control}
+        name="openingBalance"
+        label={t('accounts.openingBalance')}
+        hint={t(
+          account
+            ? 'accounts.openingBalanceEditHint'
+            : 'accounts.openingBalanceHint',
+        )}
+        placeholder="0"
+        isInitiallyNegative={account !== null && account.openingBalance < 0}
+      />
+      <LinkedMethodsField
+        paymentMethods={paymentMethods}
+        value={methodIds.value}
+        onChange={methodIds.onChange}
+      />
+      <ColorField value={color.value} onChange={color.onChange} />
+      <IconField
+        options={ACCOUNT_ICONS.map(value => ({
+          value,
+          label: t(`icons.${value}`),
+        }))}
+        value={icon.value}
+        onChange={icon.onChange}
+      />
+    </>
+  );
+}
