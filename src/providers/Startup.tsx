@@ -5,17 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {ErrorScreen} from '@/components/ui';
 import {openDatabase, type Database} from '@/database/database';
 import {NewerSchemaError} from '@/database/migrateDatabase';
-import type {FileSystem} from '@/services/fileSystem';
 import {loadFonts} from '@/theme/loadFonts';
+import {resetDirectory} from '@/utils/resetDirectory';
 
 import {DatabaseContext} from './DatabaseContext';
 import {useServices} from './ServicesContext';
 import {useSettingsStore} from './SettingsProvider';
-
-async function resetTemporaryDirectory(fileSystem: FileSystem): Promise<void> {
-  await fileSystem.deletePath(fileSystem.temporaryDirectory);
-  await fileSystem.createDirectory(fileSystem.temporaryDirectory);
-}
 
 /** Renders `children` only after the settings, including the lock flag, and the database load. */
 export function Startup({children}: PropsWithChildren): ReactNode {
@@ -27,7 +22,7 @@ export function Startup({children}: PropsWithChildren): ReactNode {
     await Promise.all([
       loadFonts(),
       loadSettings(),
-      resetTemporaryDirectory(fileSystem),
+      resetDirectory(fileSystem, fileSystem.temporaryDirectory),
     ]);
     return openDatabase(sqlEngine);
   }
