@@ -8,7 +8,7 @@ import {createEntries} from '@/features/ledger/data/entryRepository';
 import {createReceipt} from '@/features/receipts/data/receiptRepository';
 import {
   listShelfLifeRules,
-  saveShelfLifeCorrection,
+  saveShelfLifeCorrections,
 } from '@/features/shelf-life/data/shelfLifeRepository';
 import {
   deleteShoppingItems,
@@ -44,7 +44,5 @@ export async function saveReviewChanges(
     changes.fridgeItems.map(item => ({...item, receiptId})),
   );
   await deleteShoppingItems(database, changes.clearedShoppingItemIds);
-  for (const correction of changes.corrections) {
-    await saveShelfLifeCorrection(database, correction);
-  }
+  await saveShelfLifeCorrections(database, changes.corrections);
 }

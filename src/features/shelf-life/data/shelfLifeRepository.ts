@@ -6,6 +6,7 @@ import {BUILT_IN_SHELF_LIFE_RULES} from '../domain/builtInRules';
 import {estimateShelfLife} from '../domain/estimateShelfLife';
 import {createLookupKey} from '../domain/lookupKey';
 import {mergeShelfLifeRules} from '../domain/mergeShelfLifeRules';
+import type {ShelfLifeRuleInput} from '../domain/shelfLifeForm';
 import {FOOD_GROUPS, type ShelfLifeRule} from '../domain/shelfLifeRule';
 
 interface ShelfLifeCorrection {
@@ -53,44 +54,94 @@ export async function listShelfLifeRules(
   return lastMerge.rules;
 }
 
-/** Deletes the user's rules for `keywords` in any spelling, and returns them. */
-async function deleteUserRules(
+export async function insertShelfLifeRule(
   database: Database,
-  keywords: string[],
-): Promise<ShelfLifeRuleRow[]> {
-  const keys = new Set(keywords.map(createLookupKey));
-  const rows = await listUserRuleRows(database);
-  const matchingRows = rows.filter(row =>
-    keys.has(createLookupKey(row.keyword)),
-  );
-  await database
-    .deleteFrom('shelfLifeRules')
-    .where(
-      'keyword',
-      'in',
-      matchingRows.map(row => row.keyword),
-    )
-    .execute();
-  return matchingRows;
-}
-
-/** Stores a rule for the whole of `name`, which keeps the other values of the matched food. */
-export async function saveShelfLifeCorrection(
-  database: Database,
-  {name, isFood, days}: ShelfLifeCorrection,
+  rule: ShelfLifeRule,
 ): Promise<void> {
-  const estimate = estimateShelfLife(name, await listShelfLifeRules(database));
-  const [replacedRow] = await deleteUserRules(database, [name]);
+  const {isUserEdited, isFood, builtIn, ...columns} = rule;
   await database
     .insertInto('shelfLifeRules')
     .values({
-      ...estimate,
-      keyword: name,
-      foodId: estimate.foodId ?? createId(),
+      ...columns,
       isFood: toSqlBoolean(isFood),
-      days,
-      // An edit of a built-in food must keep applying to its other spellings.
-      builtIn: replacedRow?.builtIn ?? 0,
+      builtIn: toSqlBoolean(builtIn),
     })
     .execute();
+}
+
+/** Deletes a rule that the user added, or the user's edit of a built-in food. */
+export async function deleteShelfLifeRule(
+  database: Database,
+  {builtIn, foodId, keyword}: ShelfLifeRule,
+): Promise<void> {
+  await database
+    .deleteFrom('shelfLifeRules')
+    .where(({and}) => and(builtIn ? {builtIn: 1, foodId} : {keyword}))
+    .execute();
+}
+
+/** The rule takes its group and icon from the food that its keyword matched until now. */
+export async function createShelfLifeRule(
+  database: Database,
+  input: ShelfLifeRuleInput,
+): Promise<void> {
+  const {foodGroup, icon} = estimateShelfLife(
+    input.keyword,
+    await listShelfLifeRules(database),
+  );
+  await insertShelfLifeRule(database, {
+    ...input,
+    foodId: createId(),
+    foodGroup,
+    icon,
+    builtIn: false,
+    isUserEdited: true,
+  });
+}
+
+export async function updateShelfLifeRule(
+  database: Database,
+  rule: ShelfLifeRule,
+  changes: Partial<ShelfLifeRuleInput>,
+): Promise<void> {
+  await deleteShelfLifeRule(database, rule);
+  await insertShelfLifeRule(database, {...rule, ...changes});
+}
+
+export async function resetShelfLifeRules(database: Database): Promise<void> {
+  await database.deleteFrom('shelfLifeRules').execute();
+}
+
+async function saveCorrection(
+  database: Database,
+  {name, isFood, days}: ShelfLifeCorrection,
+  rules: ShelfLifeRule[],
+): Promise<void> {
+  const key = createLookupKey(name);
+  if (key === '') return;
+  const rows = await listUserRuleRows(database);
+  const existingRow = rows.find(row => createLookupKey(row.keyword) === key);
+  if (existingRow)
+    return updateShelfLifeRule(database, toRule(existingRow), {isFood, days});
+
+  const estimate = estimateShelfLife(name, rules);
+  await insertShelfLifeRule(database, {
+    ...estimate,
+    keyword: name,
+    foodId: estimate.foodId ?? createId(),
+    isFood,
+    days,
+    builtIn: false,
+    isUserEdited: true,
+  });
+}
+
+/** Stores a rule for the whole of each name, which keeps the other values of the matched food. */
+export async function saveShelfLifeCorrections(
+  database: Database,
+  corrections: ShelfLifeCorrection[],
+): Promise<void> {
+  const rules = await listShelfLifeRules(database);
+  for (const correction of corrections)
+    await saveCorrection(database, correction, rules);
 }

@@ -1,1 +1,3 @@
-export const SHELF_LIFE_ROUTES = {};
+import {ShelfLifeScreen} from './screens/ShelfLifeScreen';
+
+export const SHELF_LIFE_ROUTES = {ShelfLife: ShelfLifeScreen};
