@@ -1,1 +1,3 @@
-export const SHOPPING_ROUTES = {};
+import {StaplesScreen} from './screens/StaplesScreen';
+
+export const SHOPPING_ROUTES = {Staples: StaplesScreen};
