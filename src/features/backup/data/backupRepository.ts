@@ -59,7 +59,7 @@ function insertRecords<Table extends TableName>(
 export async function replaceAllRecords(
   database: Database,
   records: BackupRecords,
-  onProgress: (ratio: number) => void,
+  onProgress: (ratio: number) => Promise<void> | void,
 ): Promise<void> {
   await deleteAllRecords(database);
 
@@ -74,7 +74,7 @@ export async function replaceAllRecords(
       const batch = records[table].slice(offset, offset + RECORDS_PER_BATCH);
       await insertRecords(database, table, batch);
       insertedCount += batch.length;
-      onProgress(insertedCount / totalCount);
+      await onProgress(insertedCount / totalCount);
     }
   }
 }

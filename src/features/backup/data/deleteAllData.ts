@@ -4,10 +4,12 @@ import {getReceiptImageDirectory} from '@/features/receipts/data/receiptImages';
 import type {Services} from '@/services/services';
 import {DEFAULT_SETTINGS} from '@/store/settings';
 import type {SettingsStore} from '@/store/settingsStore';
+import type {ProgressListener} from '@/utils/progress';
 import {resetDirectory} from '@/utils/resetDirectory';
 
-import type {ProgressListener} from '../domain/progress';
 import {deleteAllRecords} from './backupRepository';
+
+type DeletionStep = 'deleteRecords' | 'deleteOldFiles';
 
 /**
  * Returns the app to its first-launch state. It rejects only when nothing was deleted.
@@ -17,14 +19,14 @@ export async function deleteAllData(
   database: Database,
   {fileSystem, notifications}: Pick<Services, 'fileSystem' | 'notifications'>,
   settingsStore: SettingsStore,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressListener<DeletionStep>,
 ): Promise<{isComplete: boolean}> {
   await database.transaction().execute(async transaction => {
     await deleteAllRecords(transaction);
     await insertDefaultRecords(transaction);
   });
 
-  onProgress?.('deleteOldFiles', 0);
+  await onProgress?.('deleteOldFiles', 0);
   const results = await Promise.allSettled([
     fileSystem.deletePath(getReceiptImageDirectory(fileSystem)),
     resetDirectory(fileSystem, fileSystem.temporaryDirectory),

@@ -4,6 +4,7 @@ import {getReceiptImagePath} from '@/features/receipts/data/receiptImages';
 import type {FileSystem} from '@/services/fileSystem';
 import type {Settings} from '@/store/settings';
 import {toIsoDate} from '@/utils/dates';
+import type {ProgressListener} from '@/utils/progress';
 
 import {IMAGE_DIRECTORY_NAME, JSON_FILE_NAME} from '../domain/archiveLayout';
 import {
@@ -11,7 +12,6 @@ import {
   backupSettingsSchema,
   type BackupHeader,
 } from '../domain/backup';
-import type {ProgressListener} from '../domain/progress';
 import {validateExportSize, type BackupSize} from '../domain/sizeLimits';
 import {serializeBackup} from './serializeBackup';
 import {findStoredImages} from './storedImages';
@@ -21,10 +21,12 @@ import {
   type FileServices,
 } from './temporaryFiles';
 
+type ExportStep = 'writeRecords' | 'copyImages' | 'createArchive';
+
 interface ExportOptions {
   settings: Settings;
   now: Date;
-  onProgress?: ProgressListener;
+  onProgress?: ProgressListener<ExportStep>;
 }
 
 /** Reads in one transaction, so the records agree with each other and with the image list. */
@@ -83,7 +85,7 @@ async function writeBackupFiles(
   );
 
   for (const [index, fileName] of imageFileNames.entries()) {
-    options.onProgress?.('copyImages', index / imageFileNames.length);
+    await options.onProgress?.('copyImages', index / imageFileNames.length);
     await fileSystem.copyFile(
       getReceiptImagePath(fileSystem, fileName),
       `${imageDirectory}/${fileName}`,
@@ -102,9 +104,9 @@ export function exportBackup(
     const archivePath = `${workingDirectory}/${BACKUP_FORMAT}-${toIsoDate(options.now)}.zip`;
     await writeBackupFiles(database, fileSystem, contentDirectory, options);
 
-    options.onProgress?.('createArchive', 0);
+    await options.onProgress?.('createArchive', 0);
     await archiver.createArchive(contentDirectory, archivePath);
-    options.onProgress?.('createArchive', 1);
+    await options.onProgress?.('createArchive', 1);
     await discardTemporaryPath(fileSystem, contentDirectory);
     return archivePath;
   });

@@ -1,11 +1,11 @@
 import type {ArchiveEntry} from '@/services/archiver';
 import type {PickedFile} from '@/services/documentPicker';
 import type {FileSystem} from '@/services/fileSystem';
+import type {ProgressListener} from '@/utils/progress';
 
 import {normalizeSeparators, parseArchiveLayout} from '../domain/archiveLayout';
 import {listImageFileNames, type Backup} from '../domain/backup';
 import {BackupError} from '../domain/backupError';
-import type {ProgressListener} from '../domain/progress';
 import {validateRestoreSize} from '../domain/sizeLimits';
 import {readBackupJson} from './readBackupJson';
 import {
@@ -13,6 +13,8 @@ import {
   runInWorkingDirectory,
   type FileServices,
 } from './temporaryFiles';
+
+type OpenStep = 'extractArchive' | 'validateRecords';
 
 interface BackupFiles {
   jsonPath: string;
@@ -79,7 +81,7 @@ async function locateBackupFiles(
 export function openBackup(
   services: FileServices,
   file: PickedFile,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressListener<OpenStep>,
 ): Promise<OpenedBackup> {
   const {fileSystem} = services;
   return runInWorkingDirectory(fileSystem, async workingDirectory => {
@@ -89,7 +91,7 @@ export function openBackup(
       workingDirectory,
     );
 
-    onProgress?.('validateRecords', 0);
+    await onProgress?.('validateRecords', 0);
     const backup = await readBackupJson(fileSystem, jsonPath);
     const missingImageCount = listImageFileNames(backup.receipts).filter(
       fileName => !imagePathsByFileName.has(fileName),

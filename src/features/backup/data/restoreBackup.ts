@@ -6,18 +6,20 @@ import {
   getReceiptImagePath,
 } from '@/features/receipts/data/receiptImages';
 import type {FileSystem} from '@/services/fileSystem';
+import type {ProgressListener} from '@/utils/progress';
 
 import {listImageFileNames, type BackupRecord} from '../domain/backup';
-import type {ProgressListener} from '../domain/progress';
 import {replaceAllRecords} from './backupRepository';
 import type {OpenedBackup} from './openBackup';
 import {findStoredImages} from './storedImages';
+
+type RestoreStep = 'restoreImages' | 'restoreRecords' | 'deleteOldFiles';
 
 /** Moves the extracted images in under unused names. Returns the new name by the backup's name. */
 async function importImages(
   fileSystem: FileSystem,
   {backup, imagePathsByFileName}: OpenedBackup,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressListener<RestoreStep>,
 ): Promise<Map<string, string>> {
   await fileSystem.createDirectory(getReceiptImageDirectory(fileSystem));
   const fileNames = listImageFileNames(backup.receipts);
@@ -25,7 +27,7 @@ async function importImages(
   for (const [index, fileName] of fileNames.entries()) {
     const sourcePath = imagePathsByFileName.get(fileName);
     if (sourcePath === undefined) continue;
-    onProgress?.('restoreImages', index / fileNames.length);
+    await onProgress?.('restoreImages', index / fileNames.length);
     const newFileName = createReceiptImageFileName();
     await fileSystem.moveFile(
       sourcePath,
@@ -55,7 +57,7 @@ export async function restoreBackup(
   database: Database,
   fileSystem: FileSystem,
   openedBackup: OpenedBackup,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressListener<RestoreStep>,
 ): Promise<void> {
   const {backup} = openedBackup;
   try {
@@ -80,7 +82,7 @@ export async function restoreBackup(
           onProgress?.('restoreRecords', ratio),
         ),
       );
-    onProgress?.('deleteOldFiles', 0);
+    await onProgress?.('deleteOldFiles', 0);
   } finally {
     // A failure here does not change the outcome, and the next cold start repeats the deletion.
     await deleteUnreferencedImages(database, fileSystem).catch(() => undefined);

@@ -28,6 +28,7 @@ export const paymentMethodSchema = z
     defaultKey: z.enum(DEFAULT_PAYMENT_METHOD_KEYS).nullable(),
     defaultAccountId: idSchema.nullable(),
     sortOrder: z.int(),
+    importBatchId: idSchema.nullable(),
   })
   .refine(hasDisplayName, {path: ['name']});
 

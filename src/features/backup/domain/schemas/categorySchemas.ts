@@ -22,6 +22,7 @@ export const categorySchema = z
     icon: iconSchema,
     color: colorSchema,
     sortOrder: z.int(),
+    importBatchId: idSchema.nullable(),
   })
   .refine(hasDisplayName, {path: ['name']});
 

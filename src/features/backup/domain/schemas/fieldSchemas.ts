@@ -1,3 +1,4 @@
+import {parseISO} from 'date-fns/parseISO';
 import * as z from 'zod';
 
 import {EMOJI_NAMES} from '@/theme/emoji';
@@ -6,10 +7,23 @@ import {PALETTE_COLORS} from '@/theme/tokens';
 /** Matches `2027-01`. */
 const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
 
+/** Matches `+09:00` in `2027-01-05T12:00:00+09:00`. */
+const UTC_OFFSET_PATTERN = /[+-]\d{2}:?\d{2}$/;
+
+/** Timestamps are compared as text, so one that a JSON tool gave a local offset returns to UTC. */
+function convertToUtc(timestamp: string): string {
+  if (!UTC_OFFSET_PATTERN.test(timestamp)) return timestamp;
+  // `toJSON` returns null for an invalid date.
+  return parseISO(timestamp).toJSON() ?? timestamp;
+}
+
 export const idSchema = z.string().min(1);
 export const requiredTextSchema = z.string().min(1);
 export const monthSchema = z.string().regex(MONTH_PATTERN);
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z
+  .string()
+  .overwrite(convertToUtc)
+  .pipe(z.iso.datetime());
 export const iconSchema = z.enum(EMOJI_NAMES);
 export const colorSchema = z.enum(PALETTE_COLORS);
 

@@ -69,6 +69,7 @@ export const entrySchema = classifiedRecordSchema
     fixedRuleId: idSchema.nullable(),
     fixedMonth: monthSchema.nullable(),
     importBatchId: idSchema.nullable(),
+    importFingerprint: z.string().nullable(),
     createdAt: timestampSchema,
   })
   .refine(

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useProgress, type Progress} from '@/components/ui/useProgress';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {
   useRequestConfirmation,
@@ -9,8 +10,6 @@ import {useServices} from '@/providers/ServicesContext';
 import {useSettingsStore} from '@/providers/SettingsProvider';
 
 import {deleteAllData} from '../../data/deleteAllData';
-import type {Progress, ProgressListener} from '../../domain/progress';
-import {useProgress} from './useProgress';
 import {useResetScreens} from './useResetScreens';
 
 interface DeleteAll {
@@ -29,17 +28,27 @@ export function useDeleteAll(): DeleteAll {
   const resetScreens = useResetScreens();
   const {progress, runWithProgress} = useProgress();
 
-  async function deleteData(onProgress: ProgressListener): Promise<void> {
-    const {isComplete} = await deleteAllData(
-      database,
-      services,
-      settingsStore,
-      onProgress,
+  function deleteData(): Promise<void> {
+    const stepLabels = {
+      deleteRecords: t('backup.steps.deleteRecords'),
+      deleteOldFiles: t('backup.steps.deleteOldFiles'),
+    };
+    return runWithProgress(
+      t('backup.operations.deleteAll'),
+      stepLabels,
+      async onProgress => {
+        const {isComplete} = await deleteAllData(
+          database,
+          services,
+          settingsStore,
+          onProgress,
+        );
+        await resetScreens({
+          messageKey: isComplete ? 'deleteAll.done' : 'deleteAll.incomplete',
+          isError: !isComplete,
+        });
+      },
     );
-    await resetScreens({
-      messageKey: isComplete ? 'deleteAll.done' : 'deleteAll.incomplete',
-      isError: !isComplete,
-    });
   }
 
   async function requestDeletion(): Promise<void> {
@@ -50,7 +59,7 @@ export function useDeleteAll(): DeleteAll {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runWithProgress('deleteAll', deleteData).catch(() =>
+    await deleteData().catch(() =>
       showToast({message: t('deleteAll.failed'), isError: true}),
     );
   }

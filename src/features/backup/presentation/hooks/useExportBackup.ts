@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useProgress, type Progress} from '@/components/ui/useProgress';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {
   useRequestConfirmation,
@@ -15,9 +16,7 @@ import {
 import {exportBackup} from '../../data/exportBackup';
 import {discardTemporaryPath} from '../../data/temporaryFiles';
 import {createBackupTimestamps} from '../../domain/backupStatus';
-import type {Progress} from '../../domain/progress';
 import {formatBackupError} from '../formatBackupError';
-import {useProgress} from './useProgress';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
@@ -70,8 +69,15 @@ export function useExportBackup(): BackupExport {
   async function exportToDestination(destination: Destination): Promise<void> {
     const now = services.clock.getNow();
     const {settings} = settingsStore.getState();
-    const archivePath = await runWithProgress('export', onProgress =>
-      exportBackup(database, services, {settings, now, onProgress}),
+    const archivePath = await runWithProgress(
+      t('backup.operations.export'),
+      {
+        writeRecords: t('backup.steps.writeRecords'),
+        copyImages: t('backup.steps.copyImages'),
+        createArchive: t('backup.steps.createArchive'),
+      },
+      onProgress =>
+        exportBackup(database, services, {settings, now, onProgress}),
     );
     const deliverArchive = destination === 'file' ? saveArchive : shareArchive;
     if (!(await deliverArchive(archivePath))) return;

@@ -1,28 +1,19 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useProgress, type Progress} from '@/components/ui/useProgress';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {useRequestConfirmation} from '@/providers/OverlayProvider';
 import {useServices} from '@/providers/ServicesContext';
 import {useSettingsStore} from '@/providers/SettingsProvider';
 
-import {openBackup, type OpenedBackup} from '../../data/openBackup';
+import type {OpenedBackup} from '../../data/openBackup';
 import {restoreBackup} from '../../data/restoreBackup';
-import {discardTemporaryPath} from '../../data/temporaryFiles';
-import type {Backup} from '../../domain/backup';
-import {createBackupTimestamps} from '../../domain/backupStatus';
-import type {Progress, ProgressListener} from '../../domain/progress';
-import {formatBackupError} from '../formatBackupError';
-import {useProgress} from './useProgress';
+import {restoreSettings} from '../../data/restoreSettings';
+import {useBackupFile, type BackupFile} from './useBackupFile';
 import {useResetScreens} from './useResetScreens';
 
-interface BackupRestore {
+interface BackupRestore extends Omit<BackupFile, 'closeWithError'> {
   progress: Progress | null;
-  openedBackup: OpenedBackup | null;
-  errorMessage: string | null;
-  /** Stays true while the picker copies or downloads the chosen file. */
-  isChoosingFile: boolean;
-  chooseFile(): Promise<void>;
   /** Asks for confirmation, then replaces the data with `openedBackup`. */
   requestRestore(): Promise<void>;
 }
@@ -30,92 +21,48 @@ interface BackupRestore {
 export function useRestoreBackup(): BackupRestore {
   const {t} = useTranslation();
   const database = useDatabase();
-  const services = useServices();
-  const {documentPicker, fileSystem, notifications} = services;
-  const {saveSettings} = useSettingsStore().getState();
+  const {fileSystem, notifications} = useServices();
+  const settingsStore = useSettingsStore();
   const requestConfirmation = useRequestConfirmation();
   const resetScreens = useResetScreens();
   const {progress, runWithProgress} = useProgress();
-  const [openedBackup, setOpenedBackup] = useState<OpenedBackup | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [isChoosingFile, setIsChoosingFile] = useState(false);
+  const {closeWithError, ...backupFile} = useBackupFile(runWithProgress);
 
-  useEffect(() => {
-    if (!openedBackup) return undefined;
-    return () => {
-      discardTemporaryPath(fileSystem, openedBackup.workingDirectory);
+  function replaceData(openedBackup: OpenedBackup): Promise<void> {
+    const stepLabels = {
+      restoreImages: t('backup.steps.restoreImages'),
+      restoreRecords: t('backup.steps.restoreRecords'),
+      deleteOldFiles: t('backup.steps.deleteOldFiles'),
     };
-  }, [fileSystem, openedBackup]);
-
-  function showError(error: unknown): void {
-    setOpenedBackup(null);
-    setErrorMessage(formatBackupError(t, error, 'restore.failed'));
-  }
-
-  async function chooseFile(): Promise<void> {
-    setIsChoosingFile(true);
-    try {
-      const [file] = await documentPicker.pickFiles({allowMultiple: false});
-      if (!file) return;
-      setOpenedBackup(
-        await runWithProgress('open', onProgress =>
-          openBackup(services, file, onProgress),
-        ),
-      );
-    } catch (error) {
-      showError(error);
-    } finally {
-      setIsChoosingFile(false);
-    }
-  }
-
-  /** Resolves to false on failure, which leaves the committed records in place. */
-  async function restoreSettings({
-    settings,
-    createdAt,
-  }: Backup): Promise<boolean> {
-    try {
-      await saveSettings({...settings, ...createBackupTimestamps(createdAt)});
-      // A new phone has not yet granted the permission that the restored reminder needs.
-      if (settings.reminderTime !== null)
-        await notifications.requestPermission();
-      return true;
-    } catch {
-      return false;
-    }
-  }
-
-  async function replaceData(
-    source: OpenedBackup,
-    onProgress: ProgressListener,
-  ): Promise<void> {
-    await restoreBackup(database, fileSystem, source, onProgress);
-    const isComplete = await restoreSettings(source.backup);
-    await resetScreens({
-      messageKey: isComplete ? 'restore.done' : 'restore.settingsFailed',
-      isError: !isComplete,
-    });
+    return runWithProgress(
+      t('backup.operations.restore'),
+      stepLabels,
+      async onProgress => {
+        await restoreBackup(database, fileSystem, openedBackup, onProgress);
+        const {isComplete} = await restoreSettings(
+          settingsStore,
+          notifications,
+          openedBackup.backup,
+        );
+        await resetScreens({
+          messageKey: isComplete ? 'restore.done' : 'restore.settingsFailed',
+          isError: !isComplete,
+        });
+      },
+    );
   }
 
   async function requestRestore(): Promise<void> {
+    if (!backupFile.openedBackup) return;
     const isConfirmed = await requestConfirmation({
       title: t('restore.confirmation.title'),
       message: t('restore.confirmation.message'),
       confirmLabel: t('restore.confirmation.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed || !openedBackup) return;
-    await runWithProgress('restore', onProgress =>
-      replaceData(openedBackup, onProgress),
-    ).catch(showError);
+    if (isConfirmed)
+      await replaceData(backupFile.openedBackup).catch(closeWithError);
   }
 
-  return {
-    progress,
-    openedBackup,
-    errorMessage,
-    isChoosingFile,
-    chooseFile,
-    requestRestore,
-  };
+  return {...backupFile, progress, requestRestore};
 }

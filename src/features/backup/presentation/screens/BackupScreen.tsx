@@ -13,9 +13,9 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 
 import {BackupStatusCard} from '../components/BackupStatusCard';
-import {ProgressOverlay} from '../components/ProgressOverlay';
 import {RecordCountTable} from '../components/RecordCountTable';
 import {useExportBackup} from '../hooks/useExportBackup';
 import {useRecordCounts} from '../hooks/useRecordCounts';

@@ -13,9 +13,9 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 
 import {BackUpFirstNotice} from '../components/BackUpFirstNotice';
-import {ProgressOverlay} from '../components/ProgressOverlay';
 import {RecordCountTable} from '../components/RecordCountTable';
 import {useDeleteAll} from '../hooks/useDeleteAll';
 import {useRecordCounts} from '../hooks/useRecordCounts';

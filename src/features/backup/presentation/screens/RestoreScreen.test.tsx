@@ -49,7 +49,7 @@ describe('the preview', () => {
     await pressButton('Back');
     await confirmRestore();
 
-    expect(screen.getByText('Backup restored.')).toBeOnTheScreen();
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   });
 
   it('offers no backup on a new installation', async () => {
@@ -149,7 +149,7 @@ it('confirms the restore in the restored language', async () => {
 
   await confirmRestore();
 
-  expect(screen.getByText('バックアップから復元しました。')).toBeOnTheScreen();
+  expect(screen.getByText('バックアップから復元しました')).toBeOnTheScreen();
 });
 
 it('resets the ledger to the current month of the restored records', async () => {

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button, Screen, ScreenHeader} from '@/components/ui';
+import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 
-import {ProgressOverlay} from '../components/ProgressOverlay';
 import {RestoreIntroduction} from '../components/RestoreIntroduction';
 import {RestorePreview} from '../components/RestorePreview';
 import {useRestoreBackup} from '../hooks/useRestoreBackup';
