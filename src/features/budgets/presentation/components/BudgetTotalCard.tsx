@@ -4,18 +4,12 @@ import {View} from 'react-native';
 
 import {LargeAmount, ProgressBar, SummaryCard, Text} from '@/components/ui';
 import {SummaryTile} from '@/components/ui/SummaryTile';
-import type {ColorToken} from '@/theme/tokens';
 import {sumBy} from '@/utils/collections';
 import {formatYen} from '@/utils/money';
 
 import type {BudgetedCategory} from '../../domain/budget';
-import {getBudgetLevel, type BudgetLevel} from '../../domain/budgetLevel';
-
-const BAR_COLORS: Record<BudgetLevel, ColorToken> = {
-  normal: 'on-inverse-primary',
-  warning: 'on-inverse-amber',
-  exceeded: 'on-inverse-red',
-};
+import {getBudgetLevel} from '../../domain/budgetLevel';
+import {INVERSE_BAR_COLORS} from '../budgetColors';
 
 interface BudgetTotalCardProps {
   budgets: readonly BudgetedCategory[];
@@ -43,7 +37,7 @@ export function BudgetTotalCard({budgets}: BudgetTotalCardProps): ReactNode {
         isInverse
         label={t('budgets.total')}
         ratio={spending / budget}
-        color={BAR_COLORS[level]}
+        color={INVERSE_BAR_COLORS[level]}
       />
       <View className="flex-row flex-wrap gap-2.5">
         <SummaryTile label={t('budgets.spent')} value={formatYen(spending)} />
