@@ -4,7 +4,7 @@ import {getCalendarMonth} from '@/utils/dates';
 
 import type {SampleContext} from './sampleContext';
 
-const MONTHLY_BUDGETS = {food: 45_000, eatingOut: 14_000, household: 8_000};
+const MONTHLY_BUDGETS = {food: 48_000, eatingOut: 15_000, household: 10_000};
 
 const BUSINESS_PERCENTAGES = {housing: 20, phone: 30};
 

@@ -6,6 +6,7 @@ import {expect, openApp, test} from '../support';
 const LONG_NAME =
   'A very long name that uses all sixty characters of the field';
 const LARGEST_AMOUNT = '999999999';
+const FOOD_LOSS_TEXT = {en: 'went unused', ja: '使われませんでした'};
 
 async function pressButtons(
   page: Page,
@@ -76,7 +77,7 @@ test('summary without records', async ({page, t, captureScreen}) => {
   await captureScreen('summary-budget-error');
 });
 
-test('sample household', async ({page, t, captureScreen}) => {
+test('sample household', async ({page, t, language, captureScreen}) => {
   await openApp(page, {sample: true});
   await pressButtons(page, [
     t('ledger.shortcuts.summary'),
@@ -97,10 +98,7 @@ test('sample household', async ({page, t, captureScreen}) => {
   await scrollToSection(page, t('summary.trend'));
   await captureScreen('summary-trend');
 
-  await page
-    .getByRole('button', {name: t('summary.allCategories')})
-    .locator('xpath=following::button[1]')
-    .click();
+  await page.getByRole('button', {name: FOOD_LOSS_TEXT[language]}).click();
   await captureScreen('summary-food-loss');
 
   await scrollToSection(page, t('foodLoss.history'));

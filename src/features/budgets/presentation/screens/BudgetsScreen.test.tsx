@@ -83,7 +83,7 @@ it('removes a budget', async () => {
 
   await pressButton('Remove');
 
-  expect(screen.getByText('No budgets yet')).toBeOnTheScreen();
+  expect(screen.getByText('No budgets this month')).toBeOnTheScreen();
 });
 
 it('restores a removed budget on undo', async () => {

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
 
 import {Card, Entrance} from '@/components/ui';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
@@ -27,15 +28,22 @@ export function CategoryCard({
   const {formatShortMonth} = useDateFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const previousMonthName = formatShortMonth(shiftMonth(month, -1));
+  const toggleList = (): void => setIsExpanded(!isExpanded);
 
   return (
     <Card>
-      <CategoryDonut totals={totals} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        className="active:opacity-60"
+        onPress={toggleList}>
+        <CategoryDonut totals={totals} />
+      </Pressable>
       <CardFooterButton
         label={t('summary.allCategories')}
         icon={isExpanded ? ChevronUp : ChevronDown}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleList}
       />
       {isExpanded && (
         <Entrance offsetY={-8}>
