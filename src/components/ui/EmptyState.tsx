@@ -6,6 +6,7 @@ import type {EmojiName} from '@/theme/emoji';
 import {Card} from './Card';
 import {EmojiCircle} from './Emoji';
 import {Text} from './Text';
+import {useIsShortScreen} from './useIsShortScreen';
 
 interface EmptyStateProps {
   emoji: EmojiName;
@@ -23,9 +24,11 @@ export function EmptyState({
   className = '',
   children,
 }: EmptyStateProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
-    <Card className={`items-center px-6 py-7 ${className}`}>
-      <EmojiCircle name={emoji} color="teal" size={96} />
+    <Card
+      className={`items-center px-6 ${isShortScreen ? 'py-4' : 'py-7'} ${className}`}>
+      <EmojiCircle name={emoji} color="teal" size={isShortScreen ? 56 : 96} />
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}
       </Text>
