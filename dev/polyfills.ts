@@ -28,3 +28,14 @@ window.addEventListener(
   },
   {capture: true},
 );
+
+// react-native-web ignores `submitBehavior="submit"` and blurs the input from a timer.
+window.addEventListener(
+  'keydown',
+  ({key, target}) => {
+    if (key !== 'Enter' || !(target instanceof HTMLInputElement)) return;
+    if (target.enterKeyHint === 'next')
+      setTimeout(() => setTimeout(() => target.focus()));
+  },
+  {capture: true},
+);

@@ -79,3 +79,9 @@ textarea:focus {
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+
+/* The browser build of expo-checkbox draws its border on a square inner view. */
+[role='checkbox'] div:has(+ input) {
+  border-radius: inherit;
+  background-color: transparent;
+}
