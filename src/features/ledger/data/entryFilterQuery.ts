@@ -27,7 +27,8 @@ const PURPOSE_CONDITIONS = {
 
 /** `instr` has no wildcards, so `%` and `_` in `word` are literals. */
 function containsWord(word: string): Expression<boolean> {
-  return sql<boolean>`(instr(entries.searchText, ${word}) or entries.receiptId in (select id from receipts where instr(receipts.searchText, ${word})))`;
+  const receiptContainsWord = sql`(entries.receiptId is not null and (select instr(receipts.searchText, ${word}) from receipts where receipts.id = entries.receiptId))`;
+  return sql<boolean>`(instr(entries.searchText, ${word}) or ${receiptContainsWord})`;
 }
 
 function applySearch(

@@ -55,7 +55,13 @@ export async function getEntryPage(
   matchingCategoryIds: readonly string[],
   cursor: EntryCursor | null,
 ): Promise<EntryPage> {
-  const query = selectFilteredEntries(database, filter, matchingCategoryIds);
+  // SQLite seeks the index by one upper bound, so the end date must not be later than the cursor.
+  const endDate = cursor?.date ?? filter.endDate;
+  const query = selectFilteredEntries(
+    database,
+    {...filter, endDate},
+    matchingCategoryIds,
+  );
   const entries = await listNewestEntries(
     cursor ? startAfterCursor(query, cursor) : query,
   );

@@ -1,4 +1,10 @@
-import {shiftMonth, type IsoDate, type DateRange} from '@/utils/dates';
+import {
+  getCalendarMonth,
+  shiftMonth,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from '@/utils/dates';
 import {getLedgerMonth, getMonthRange} from '@/utils/monthRange';
 
 import type {EntryFilter} from './entryFilter';
@@ -42,6 +48,17 @@ export function getNamedPeriods(
     thisYear: getYearPeriod(year),
     lastYear: getYearPeriod(year - 1),
   };
+}
+
+/** The calendar month that the period covers exactly, or null. */
+export function findCalendarMonth({
+  startDate,
+  endDate,
+}: FilterPeriod): IsoMonth | null {
+  if (!startDate) return null;
+  const month = getCalendarMonth(startDate);
+  const {start, end} = getMonthRange(month, 1);
+  return startDate === start && endDate === end ? month : null;
 }
 
 /** Drops the end date when it would precede `startDate`. */

@@ -3,20 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ProgressBar, Text} from '@/components/ui';
-import {
-  getBudgetLevel,
-  type BudgetLevel,
-} from '@/features/budgets/domain/budgetLevel';
-import type {ColorToken} from '@/theme/tokens';
+import {getBudgetLevel} from '@/features/budgets/domain/budgetLevel';
+import {INVERSE_BAR_COLORS} from '@/features/budgets/presentation/budgetColors';
 import {formatYen} from '@/utils/money';
 
 import type {BudgetOverview} from '../../domain/budgetOverview';
-
-const BAR_COLORS: Record<BudgetLevel, ColorToken> = {
-  normal: 'on-inverse-primary',
-  warning: 'on-inverse-amber',
-  exceeded: 'on-inverse-red',
-};
 
 /** The month card's budget bar. The marker on it is today's position in the month. */
 export function BudgetStatus({
@@ -36,7 +27,7 @@ export function BudgetStatus({
           isInverse
           label={t('ledger.budgetUsed')}
           ratio={spending / budget}
-          color={BAR_COLORS[level]}
+          color={INVERSE_BAR_COLORS[level]}
         />
         {elapsedRatio !== null && (
           <View

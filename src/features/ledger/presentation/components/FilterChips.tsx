@@ -8,7 +8,11 @@ import {useDateFormatter} from '@/i18n/useDateFormatter';
 
 import type {EntryFilter} from '../../domain/entryFilter';
 import {listFilterOptions, OPTION_FIELDS} from '../../domain/filterOptions';
-import {ALL_DATES, type FilterPeriod} from '../../domain/filterPeriod';
+import {
+  ALL_DATES,
+  findCalendarMonth,
+  type FilterPeriod,
+} from '../../domain/filterPeriod';
 import {useEntryOptions} from '../hooks/useEntryOptions';
 
 interface RemovableChipProps {
@@ -30,17 +34,15 @@ function RemovableChip({label, onRemove}: RemovableChipProps): ReactNode {
   );
 }
 
-function usePeriodLabel({
-  startDate,
-  endDate,
-}: FilterPeriod): string | undefined {
+function usePeriodLabel(period: FilterPeriod): string | undefined {
   const {t} = useTranslation();
-  const {formatDate, formatRange} = useDateFormatter();
-  if (startDate && endDate)
-    return formatRange({start: startDate, end: endDate});
-  if (startDate)
-    return t('entryFilter.fromDate', {date: formatDate(startDate)});
-  if (endDate) return t('entryFilter.untilDate', {date: formatDate(endDate)});
+  const {formatDate, formatMonth, formatRange} = useDateFormatter();
+  const {startDate: start, endDate: end} = period;
+  const month = findCalendarMonth(period);
+  if (month) return formatMonth(month);
+  if (start && end) return formatRange({start, end});
+  if (start) return t('entryFilter.fromDate', {date: formatDate(start)});
+  if (end) return t('entryFilter.untilDate', {date: formatDate(end)});
   return undefined;
 }
 

@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {DateField, SelectField} from '@/components/form';
+import {DateField, Field, SelectField} from '@/components/form';
 import {useSetting} from '@/providers/SettingsProvider';
 import {useToday} from '@/providers/TodayProvider';
+import type {IsoDate} from '@/utils/dates';
 
 import {
   changeEndDate,
@@ -43,6 +44,30 @@ export function PeriodField({period, onChange}: PeriodFieldsProps): ReactNode {
   );
 }
 
+interface BoundaryFieldProps {
+  label: string;
+  value: IsoDate | undefined;
+  onChange(date: IsoDate): void;
+}
+
+/** Uses the compact date field, because only it fits a date with its year at half width. */
+function BoundaryField({
+  label,
+  value,
+  onChange,
+}: BoundaryFieldProps): ReactNode {
+  return (
+    <Field label={label} className="flex-1">
+      <DateField
+        label={label}
+        isLabelHidden
+        value={value ?? null}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
 export function DateRangeFields({
   period,
   onChange,
@@ -50,16 +75,14 @@ export function DateRangeFields({
   const {t} = useTranslation();
   return (
     <View className="flex-row gap-2">
-      <DateField
+      <BoundaryField
         label={t('entryFilter.startDate')}
-        value={period.startDate ?? null}
-        className="flex-1"
+        value={period.startDate}
         onChange={date => onChange(changeStartDate(period, date))}
       />
-      <DateField
+      <BoundaryField
         label={t('entryFilter.endDate')}
-        value={period.endDate ?? null}
-        className="flex-1"
+        value={period.endDate}
         onChange={date => onChange(changeEndDate(period, date))}
       />
     </View>

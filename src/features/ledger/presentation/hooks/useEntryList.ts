@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {useCategories} from '@/features/categories/presentation/hooks/useCategories';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
+import {useNextPageLoader} from '@/utils/useNextPageLoader';
 
 import {getEntryPage} from '../../data/entryPageRepository';
 import {getFilterTotals} from '../../data/entryTotalsRepository';
@@ -27,7 +28,7 @@ export interface EntryListQuery {
   data: EntryListItem[] | undefined;
   isError: boolean;
   refetch(): unknown;
-  loadNextPage(): Promise<void>;
+  loadNextPage(): void;
 }
 
 function useMatchingCategoryIds({searchText}: EntryFilter): string[] {
@@ -39,27 +40,17 @@ function useMatchingCategoryIds({searchText}: EntryFilter): string[] {
 export function useEntryList(filter: EntryFilter): EntryListQuery {
   const database = useDatabase();
   const categoryIds = useMatchingCategoryIds(filter);
-  const {data, isError, hasNextPage, refetch, fetchNextPage} = useInfiniteQuery(
-    {
-      queryKey: ['entryPages', filter, categoryIds],
-      queryFn: ({pageParam}) =>
-        getEntryPage(database, filter, categoryIds, pageParam),
-      initialPageParam: null as EntryCursor | null,
-      getNextPageParam: page => page.nextCursor,
-      placeholderData: keepPreviousData,
-    },
-  );
+  const query = useInfiniteQuery({
+    queryKey: ['entryPages', filter, categoryIds],
+    queryFn: ({pageParam}) =>
+      getEntryPage(database, filter, categoryIds, pageParam),
+    initialPageParam: null as EntryCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  const {data, isError, refetch} = query;
   const items = useMemo(() => data && buildEntryListItems(data.pages), [data]);
-
-  async function loadNextPage(): Promise<void> {
-    if (!hasNextPage) return;
-    // Cancelling the refetch after a write would keep stale rows. This call joins that refetch
-    // and adds no page, so a second call loads the page.
-    const result = await fetchNextPage({cancelRefetch: false});
-    if (result.data?.pages.length === data?.pages.length) {
-      await fetchNextPage({cancelRefetch: false});
-    }
-  }
+  const loadNextPage = useNextPageLoader(query);
 
   return {data: items, isError, refetch, loadNextPage};
 }
