@@ -1,1 +1,7 @@
-export const CSV_ROUTES = {};
+import {CsvExportScreen} from './screens/CsvExportScreen';
+import {CsvImportScreen} from './screens/CsvImportScreen';
+
+export const CSV_ROUTES = {
+  CsvExport: CsvExportScreen,
+  CsvImport: CsvImportScreen,
+};

@@ -1,0 +1,112 @@
+import {
+  MAX_AMOUNT,
+  MAX_NAME_LENGTH,
+  noteSchema,
+} from '../../../../utils/validation';
+import type {CsvEntry, SkipCause, SkippedRow} from '../ledgerCsv';
+import type {DateParser} from './createDateParser';
+import {
+  NOTE_COLUMNS,
+  type Column,
+  type CsvFormat,
+  type Row,
+  type RowFields,
+} from './csvFormat';
+import type {Header} from './findHeader';
+import {isMisaligned} from './isMisaligned';
+import {parseAmount} from './parseAmount';
+
+const NOTE_SEPARATOR = ' / ';
+
+/** Matches `Subtotal` and `1月合計`. */
+const TOTAL_LABEL_PATTERN = /(totals?|[合総小]計|^計)$/i;
+
+const EXCERPT_COLUMNS: Column[] = [
+  'date',
+  'amount',
+  'expenseAmount',
+  'incomeAmount',
+  'category',
+  'paymentMethod',
+  'depositAccount',
+  ...NOTE_COLUMNS,
+];
+const EMPTY_CELLS = ['', '-', '0'];
+
+function readAmount(
+  {kind, isBusiness, amountText}: RowFields,
+  {expenseSign}: CsvFormat,
+): Pick<CsvEntry, 'kind' | 'amount' | 'purpose'> | SkipCause {
+  const signedAmount = parseAmount(amountText);
+  if (typeof signedAmount !== 'number') return signedAmount;
+  const amount = Math.abs(signedAmount);
+  if (amount === 0) return {reason: 'zeroAmount'};
+  if (amount > MAX_AMOUNT) return {reason: 'amountTooLarge', value: amountText};
+
+  if (kind === 'income') {
+    if (signedAmount < 0) return {reason: 'negativeIncome', value: amountText};
+    return {
+      kind: isBusiness ? 'businessIncome' : 'income',
+      amount,
+      purpose: null,
+    };
+  }
+  return {
+    kind: Math.sign(signedAmount) === expenseSign ? kind : 'refund',
+    amount,
+    purpose: isBusiness ? 'business' : 'living',
+  };
+}
+
+function hasTotalLabel({cells}: Row): boolean {
+  return cells.some(cell => TOTAL_LABEL_PATTERN.test(cell.trim()));
+}
+
+function truncateName(name: string): string {
+  return [...name.replaceAll('\0', '')]
+    .slice(0, MAX_NAME_LENGTH)
+    .join('')
+    .trim();
+}
+
+function readEntry(
+  row: Row,
+  header: Header,
+  parseDate: DateParser,
+): CsvEntry | SkipCause {
+  const date = parseDate(row.getText('date'));
+  if (typeof date !== 'string' && hasTotalLabel(row)) return {reason: 'total'};
+  if (isMisaligned(row.cells, header)) return {reason: 'columnCountMismatch'};
+  if (row.getText('date') === '') return {reason: 'missingDate'};
+  if (typeof date !== 'string') return date;
+  const fields = header.format.readFields(row);
+  if ('reason' in fields) return fields;
+  const amountFields = readAmount(fields, header.format);
+  if ('reason' in amountFields) return amountFields;
+  const note = noteSchema.safeParse(
+    fields.noteParts.filter(Boolean).join(NOTE_SEPARATOR),
+  );
+  if (!note.success) return {reason: 'noteTooLong'};
+
+  return {
+    rowNumber: row.number,
+    date,
+    ...amountFields,
+    categoryName: truncateName(fields.categoryName),
+    paymentMethodName: truncateName(fields.paymentMethodName),
+    note: note.data,
+  };
+}
+
+export function readRow(
+  row: Row,
+  header: Header,
+  parseDate: DateParser,
+): CsvEntry | SkippedRow {
+  const result = readEntry(row, header, parseDate);
+  if (!('reason' in result)) return result;
+  const excerpt = EXCERPT_COLUMNS.map(row.getText).filter(
+    text => !EMPTY_CELLS.includes(text),
+  );
+  return {rowNumber: row.number, ...result, excerpt};
+}

@@ -1,0 +1,90 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  Button,
+  Chip,
+  ChipRow,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
+import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
+import type {EntryFilter} from '@/features/ledger/domain/entryFilter';
+import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
+
+import {getExportSummary} from '../../data/exportRepository';
+import {ExportEmptyState} from '../components/ExportEmptyState';
+import {ExportPreview} from '../components/ExportPreview';
+import {useCsvExport} from '../hooks/useCsvExport';
+import {useExportScopes} from '../hooks/useExportScopes';
+
+export function CsvExportScreen({
+  route,
+}: StaticScreenProps<{filter?: EntryFilter} | undefined>): ReactNode {
+  const {t, i18n} = useTranslation();
+  const {scopes, selectedScope, filter, selectScope, getScopeLabel} =
+    useExportScopes(route.params?.filter);
+  const {progress, isExporting, startExport} = useCsvExport(filter);
+  const summaryQuery = useDatabaseQuery(
+    ['csvExportSummary', filter, i18n.language],
+    database => getExportSummary(database, filter, t),
+  );
+
+  const footer = summaryQuery.data && (
+    <View className="flex-row gap-2">
+      <Button
+        className="flex-1"
+        variant="tonal"
+        icon={FolderDown}
+        label={t('csvExport.saveFile')}
+        disabled={isExporting}
+        onPress={() => startExport('file')}
+      />
+      <Button
+        className="flex-1"
+        icon={Share}
+        label={t('csvExport.share')}
+        disabled={isExporting}
+        onPress={() => startExport('shareSheet')}
+      />
+    </View>
+  );
+
+  return (
+    <ProgressOverlay progress={progress}>
+      <Screen
+        header={<ScreenHeader title={t('csvExport.title')} />}
+        footer={footer}>
+        <View className="pb-3">
+          <ChipRow>
+            {scopes.map(scope => (
+              <Chip
+                key={scope}
+                label={getScopeLabel(scope)}
+                isSelected={scope === selectedScope}
+                onPress={() => selectScope(scope)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <QueryContent query={summaryQuery}>
+          {summary =>
+            summary ? (
+              <ExportPreview summary={summary} />
+            ) : (
+              <ExportEmptyState
+                isFiltered={selectedScope !== 'allDates'}
+                onSelectAll={() => selectScope('allDates')}
+              />
+            )
+          }
+        </QueryContent>
+      </Screen>
+    </ProgressOverlay>
+  );
+}
