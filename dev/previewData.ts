@@ -1,6 +1,8 @@
+import {subDays} from 'date-fns/subDays';
 import {clear} from 'idb-keyval';
 
 import {loadSampleData} from './sampleData/loadSampleData';
+import {SAMPLE_RECEIPT_AGE_DAYS} from './sampleData/receipt';
 import {writeSampleReceipt} from './sampleReceipt';
 import {createBrowserServices} from './services/createBrowserServices';
 import {databaseStore, fileStore} from './services/indexedDbStores';
@@ -17,7 +19,10 @@ export async function loadSampleOnce(): Promise<void> {
   if (localStorage.getItem(SAMPLE_LOADED_KEY)) return;
   await deleteRecords();
   const services = await createBrowserServices();
-  const receiptImagePath = await writeSampleReceipt(services.fileSystem);
+  const receiptImagePath = await writeSampleReceipt(
+    services.fileSystem,
+    subDays(services.clock.getNow(), SAMPLE_RECEIPT_AGE_DAYS),
+  );
   await loadSampleData(services, {receiptImagePath});
   localStorage.setItem(SAMPLE_LOADED_KEY, 'true');
 }

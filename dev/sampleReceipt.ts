@@ -27,12 +27,12 @@ const PAYMENT_ROWS: Row[] = [
   ['お釣り', '¥420'],
 ];
 
-/** Draws an invented store's receipt, dated today. The app's font must be loaded. */
-export function drawSampleReceipt(): HTMLCanvasElement {
+/** Draws an invented store's receipt. The app's font must be loaded. */
+export function drawSampleReceipt(date: Date = new Date()): HTMLCanvasElement {
   const context = createCanvasContext(WIDTH, HEIGHT);
   context.fillStyle = '#1c1917';
   drawCenteredText(context, 'スーパーこもれび', 130, 52);
-  drawCenteredText(context, format(new Date(), 'yyyy年M月d日 HH:mm'), 220);
+  drawCenteredText(context, format(date, 'yyyy年M月d日 HH:mm'), 220);
   drawCenteredText(context, '領収書', 300);
   drawSeparator(context, 350);
   drawRows(context, ITEM_ROWS, 430);
@@ -45,8 +45,9 @@ export function drawSampleReceipt(): HTMLCanvasElement {
 /** Resolves to the path of the receipt's JPEG in the temporary directory. */
 export async function writeSampleReceipt(
   fileSystem: FakeFileSystem,
+  date?: Date,
 ): Promise<string> {
-  const bytes = await encodeJpeg(drawSampleReceipt());
+  const bytes = await encodeJpeg(drawSampleReceipt(date));
   return fileSystem.writeTemporaryFile('sample-receipt.jpg', bytes);
 }
 

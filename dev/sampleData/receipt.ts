@@ -8,7 +8,7 @@ import {addDaysToDate} from '@/utils/dates';
 
 import type {SampleContext} from './sampleContext';
 
-const AGE_DAYS = 3;
+export const SAMPLE_RECEIPT_AGE_DAYS = 3;
 const STORE_NAME = 'スーパーこもれび';
 const TOTAL = 1_580;
 
@@ -25,7 +25,7 @@ export async function addSampleReceipt(
   {transaction, services, today}: SampleContext,
   imagePath: string,
 ): Promise<void> {
-  const date = addDaysToDate(today, -AGE_DAYS);
+  const date = addDaysToDate(today, -SAMPLE_RECEIPT_AGE_DAYS);
   const receiptId = await createReceipt(transaction, {
     imageFileName: await storeReceiptImage(services, imagePath),
     storeName: STORE_NAME,

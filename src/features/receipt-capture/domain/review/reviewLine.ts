@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {quantityTextSchema} from '@/features/fridge/domain/quantity';
 import type {IsoDate} from '@/utils/dates';
 import {
   isoDateSchema,
@@ -9,8 +10,6 @@ import {
 } from '@/utils/validation';
 
 import type {ParsedReceiptLine} from '../parseReceipt';
-
-const MAX_QUANTITY = 999;
 
 export interface ReviewLine {
   id: string;
@@ -65,14 +64,6 @@ const discountTextSchema = z
   .transform(text => text.trim() || '0')
   .pipe(signedAmountTextSchema)
   .transform(amount => Math.abs(amount));
-
-const quantityTextSchema = z
-  .string()
-  .transform(text => Number(text.normalize('NFKC')))
-  .refine(
-    quantity => quantity >= 1 && quantity <= MAX_QUANTITY,
-    'receiptLines.quantityInvalid',
-  );
 
 export const lineFormSchema = z
   .object({

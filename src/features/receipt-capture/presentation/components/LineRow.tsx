@@ -41,7 +41,7 @@ export function LineRow({
         <View className="flex-1">
           <Text variant="bodyStrong" numberOfLines={2}>
             {line.name}
-            {line.quantity > 1 && (
+            {line.quantity !== 1 && (
               <Text variant="label" color="muted">{` ×${line.quantity}`}</Text>
             )}
           </Text>

@@ -74,13 +74,13 @@ export function LineSheet({
           name="name"
           label={t('common.name')}
           autoFocus={isNew}
-          className="flex-[5]"
+          className="flex-[4]"
         />
         <ControlledTextField
           control={control}
           name="quantity"
           label={t('receiptLines.quantity')}
-          inputMode="numeric"
+          inputMode="decimal"
           selectTextOnFocus
           className="flex-[2]"
         />

@@ -14,16 +14,22 @@ import {getReceiptImageUri} from '@/features/receipts/data/receiptImages';
 import {useServices} from '@/providers/ServicesContext';
 
 const SCAN_LINE_DURATION_MS = 1_400;
+const SCAN_LINE_START_RATIO = 0.08;
+const SCAN_LINE_END_RATIO = 0.92;
 
 function ScanLine(): ReactNode {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(SCAN_LINE_START_RATIO);
   const animatedStyle = useAnimatedStyle(() => ({
     height: `${progress.get() * 100}%` as const,
   }));
 
   useEffect(() => {
     progress.set(
-      withRepeat(withTiming(1, {duration: SCAN_LINE_DURATION_MS}), -1, true),
+      withRepeat(
+        withTiming(SCAN_LINE_END_RATIO, {duration: SCAN_LINE_DURATION_MS}),
+        -1,
+        true,
+      ),
     );
   }, [progress]);
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useFormState, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/ui';
@@ -19,7 +19,6 @@ export function SaveReviewButton({
   onPress,
 }: SaveReviewButtonProps): ReactNode {
   const {t} = useTranslation();
-  const {isSubmitting} = useFormState({control});
   const shouldAddToFridge = useWatch({control, name: 'shouldAddToFridge'});
   const itemCount = lines.filter(line => line.isChecked).length;
   const label =
@@ -27,5 +26,5 @@ export function SaveReviewButton({
       ? t('receiptReview.saveWithFridge', {itemCount})
       : t('common.save');
 
-  return <Button label={label} isBusy={isSubmitting} onPress={onPress} />;
+  return <Button label={label} onPress={onPress} />;
 }

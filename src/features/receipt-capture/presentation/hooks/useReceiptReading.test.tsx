@@ -32,7 +32,7 @@ it('shows progress until the timeout', async () => {
   await advanceTime(14_000);
 
   expect(
-    screen.getByRole('progressbar', {name: 'Reading your receipt…'}),
+    screen.getByRole('progressbar', {name: 'Reading your receipt'}),
   ).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import {renderApp} from '@test/renderApp';
 
 import {createImageOnlyReceipt} from '../../data/receiptRepository';
 
-const MISSING_IMAGE_TITLE = "This photo isn't on this phone";
+const MISSING_IMAGE_TITLE = 'This photo is missing';
 
 async function openEntry(seed) {
   const app = await renderApp({seed});

@@ -1,6 +1,7 @@
 import type {ViewStyle} from 'react-native';
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 import {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -13,8 +14,13 @@ import {
   INITIAL_ZOOM,
   scaleZoom,
   toggleZoom,
+  type Zoom,
   type ZoomLayout,
 } from '../../domain/zoom';
+
+const FLING_DURATION_MS = 400;
+/** In seconds. Constant deceleration covers half the distance of constant velocity. */
+const FLING_DISTANCE_PER_VELOCITY = FLING_DURATION_MS / 1_000 / 2;
 
 interface ZoomGesture {
   gesture: ComposedGesture;
@@ -23,6 +29,13 @@ interface ZoomGesture {
 
 export function useZoomGesture(layout: ZoomLayout): ZoomGesture {
   const zoom = useSharedValue(INITIAL_ZOOM);
+
+  function animateZoom({scale, x, y}: Zoom, duration: number): void {
+    'worklet';
+    zoom.set(
+      withTiming({scale, x, y}, {duration, easing: Easing.out(Easing.quad)}),
+    );
+  }
 
   const pinch = Gesture.Pinch().onChange(({scaleChange, focalX, focalY}) => {
     zoom.set(
@@ -35,13 +48,21 @@ export function useZoomGesture(layout: ZoomLayout): ZoomGesture {
     .onChange(({changeX, changeY}) => {
       const {scale, x, y} = zoom.get();
       zoom.set(clampZoom({scale, x: x + changeX, y: y + changeY}, layout));
+    })
+    .onEnd(({velocityX, velocityY}) => {
+      const {scale, x, y} = zoom.get();
+      const target = {
+        scale,
+        x: x + velocityX * FLING_DISTANCE_PER_VELOCITY,
+        y: y + velocityY * FLING_DISTANCE_PER_VELOCITY,
+      };
+      animateZoom(clampZoom(target, layout), FLING_DURATION_MS);
     });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(event => {
-      const {scale, x, y} = toggleZoom(zoom.get(), event, layout);
-      zoom.set(withTiming({scale, x, y}, {duration: MOTION_DURATION_MS}));
+      animateZoom(toggleZoom(zoom.get(), event, layout), MOTION_DURATION_MS);
     });
 
   const animatedStyle = useAnimatedStyle<ViewStyle>(() => {

@@ -1,4 +1,4 @@
-import {sumBy} from '../../../../../utils/collections';
+import {allocateAmount} from '../../../../../utils/allocateAmount';
 import {MAX_AMOUNT} from '../rows/row';
 import {REDUCED_TAX_PERCENT, STANDARD_TAX_PERCENT} from '../totals/readTaxes';
 import type {ParsedReceiptLine} from '../types';
@@ -65,22 +65,18 @@ function roundPaidAmount(line: ParsedReceiptLine): ParsedReceiptLine {
   };
 }
 
-/** Rounds the running sum instead of each share, so that the shares sum to `total` exactly. */
 function scaleToTotal(
   lines: ParsedReceiptLine[],
   total: number,
 ): ParsedReceiptLine[] {
-  const unscaledTotal = sumBy(lines, line => line.paidAmount);
-  if (unscaledTotal === 0) return lines;
-  let unscaledSum = 0;
-  let allocatedSum = 0;
-  return lines.map(line => {
-    unscaledSum += line.paidAmount;
-    const paidAmount =
-      Math.round((unscaledSum / unscaledTotal) * total) - allocatedSum;
-    allocatedSum += paidAmount;
-    return {...line, paidAmount};
-  });
+  const shares = allocateAmount(
+    total,
+    lines.map(line => line.paidAmount),
+  );
+  return lines.map((line, index) => ({
+    ...line,
+    paidAmount: shares[index] ?? 0,
+  }));
 }
 
 /** Gives each priced item its clean name, its quantity and its share of what was paid. */
