@@ -26,7 +26,7 @@ export function AccountOverview({
 
   return (
     <View className="gap-3">
-      <SummaryCard className="flex-row items-center justify-between gap-2">
+      <SummaryCard className="flex-row flex-wrap-reverse items-center justify-between gap-2">
         <BalanceHeadline
           label={t('accounts.balance')}
           balance={account.balance}

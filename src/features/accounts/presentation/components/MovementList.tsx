@@ -13,6 +13,7 @@ import {
 import {useDateFormatter} from '@/i18n/useDateFormatter';
 import {useToday} from '@/providers/TodayProvider';
 import type {IsoDate} from '@/utils/dates';
+import {useNextPageLoader} from '@/utils/useNextPageLoader';
 
 import type {Account} from '../../domain/account';
 import type {Movement} from '../../domain/movement';
@@ -45,6 +46,7 @@ interface MovementListProps {
 export function MovementList({account, header}: MovementListProps): ReactNode {
   const {navigate} = useNavigation();
   const query = useMovements(account.id);
+  const loadNextPage = useNextPageLoader(query);
   const [adjustment, setAdjustment] = useState<Movement | null>(null);
   const movements = query.isError ? [] : (query.data ?? []);
 
@@ -58,11 +60,6 @@ export function MovementList({account, header}: MovementListProps): ReactNode {
       case 'adjustment':
         return setAdjustment(movement);
     }
-  }
-
-  function loadNextPage(): void {
-    // By default it cancels a refetch, which would keep the running balances from before a change.
-    if (query.hasNextPage) query.fetchNextPage({cancelRefetch: false});
   }
 
   function renderMovement({
