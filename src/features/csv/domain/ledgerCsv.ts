@@ -54,10 +54,12 @@ export interface SkipCause {
   value?: string;
 }
 
+/** The user recognizes the row by its date, description and amount, any of which it may lack. */
 export interface SkippedRow extends SkipCause {
   rowNumber: number;
-  /** The date, text and amount by which the user recognizes the row. */
-  excerpt: string[];
+  dateText: string;
+  description: string;
+  amount: number | null;
 }
 
 /** Every data row is in exactly one of the two lists, in file order. */

@@ -88,6 +88,11 @@ describe('rows', () => {
       '2026-01-05,Expense,300,Food,,,,milk, eggs',
       'columnCountMismatch',
     ],
+    [
+      'an unquoted thousands comma and no note cell',
+      '2026-01-05,Expense,1,200,Food,Cash,,Living',
+      'columnCountMismatch',
+    ],
     ['a truncated end', '2026-01-05,Expense,12', 'columnCountMismatch'],
     ['no date', ',Expense,1200,Food,,,,', 'missingDate'],
     ['a total', '合計,,1200', 'total'],

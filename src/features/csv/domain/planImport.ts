@@ -1,7 +1,6 @@
 import type {EntryOptions} from '@/features/ledger/domain/entryOptions';
 import {groupBy} from '@/utils/collections';
 import type {IsoDate} from '@/utils/dates';
-import {formatYen} from '@/utils/money';
 import {getLatestRecordDate} from '@/utils/validation';
 
 import {createEntryResolver} from './createEntryResolver';
@@ -31,16 +30,9 @@ function buildSkippedRow(
   reason: SkipReason,
   fileName: string,
 ): SkippedFileRow {
-  const {rowNumber, date, amount, categoryName, paymentMethodName, note} =
-    entry;
-  const excerpt = [
-    date,
-    formatYen(amount),
-    categoryName,
-    paymentMethodName,
-    note,
-  ].filter(Boolean);
-  return {fileName, rowNumber, reason, excerpt};
+  const {rowNumber, date, amount, categoryName, note} = entry;
+  const description = note || categoryName;
+  return {fileName, rowNumber, reason, dateText: date, description, amount};
 }
 
 /** The records to create come first, then the most used names. */

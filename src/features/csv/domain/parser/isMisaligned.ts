@@ -12,18 +12,25 @@ const OMISSIBLE_COLUMNS: Column[] = [
 const SPLIT_AMOUNT_PATTERN =
   /(^|\t)[^\d\t]{0,3}[1-9]\d{0,2}\t\d{3}[円)]?(\t|$)/;
 
+function hasSplitAmount(cells: string[]): boolean {
+  return SPLIT_AMOUNT_PATTERN.test(cells.join('\t').normalize('NFKC'));
+}
+
 /** Whether the row was truncated, or has a delimiter inside an unquoted cell. */
 export function isMisaligned(cells: string[], {columns}: Header): boolean {
-  if (cells.length === columns.length) return false;
+  if (cells.length === columns.length) {
+    // A split amount and an omitted last cell cancel out in the count.
+    const amountIndex = columns.indexOf('amount');
+    return (
+      amountIndex >= 0 &&
+      hasSplitAmount(cells.slice(amountIndex, amountIndex + 2))
+    );
+  }
   const hasExtraText = cells
     .slice(columns.length)
     .some(cell => cell.trim() !== '');
   const isTruncated = columns
     .slice(cells.length)
     .some(column => column && !OMISSIBLE_COLUMNS.includes(column));
-  return (
-    hasExtraText ||
-    isTruncated ||
-    SPLIT_AMOUNT_PATTERN.test(cells.join('\t').normalize('NFKC'))
-  );
+  return hasExtraText || isTruncated || hasSplitAmount(cells);
 }

@@ -5,13 +5,8 @@ import {
 } from '../../../../utils/validation';
 import type {CsvEntry, SkipCause, SkippedRow} from '../ledgerCsv';
 import type {DateParser} from './createDateParser';
-import {
-  NOTE_COLUMNS,
-  type Column,
-  type CsvFormat,
-  type Row,
-  type RowFields,
-} from './csvFormat';
+import type {CsvFormat, Row, RowFields} from './csvFormat';
+import {describeSkippedRow} from './describeSkippedRow';
 import type {Header} from './findHeader';
 import {isMisaligned} from './isMisaligned';
 import {parseAmount} from './parseAmount';
@@ -20,18 +15,6 @@ const NOTE_SEPARATOR = ' / ';
 
 /** Matches `Subtotal` and `1月合計`. */
 const TOTAL_LABEL_PATTERN = /(totals?|[合総小]計|^計)$/i;
-
-const EXCERPT_COLUMNS: Column[] = [
-  'date',
-  'amount',
-  'expenseAmount',
-  'incomeAmount',
-  'category',
-  'paymentMethod',
-  'depositAccount',
-  ...NOTE_COLUMNS,
-];
-const EMPTY_CELLS = ['', '-', '0'];
 
 function readAmount(
   {kind, isBusiness, amountText}: RowFields,
@@ -104,9 +87,5 @@ export function readRow(
   parseDate: DateParser,
 ): CsvEntry | SkippedRow {
   const result = readEntry(row, header, parseDate);
-  if (!('reason' in result)) return result;
-  const excerpt = EXCERPT_COLUMNS.map(row.getText).filter(
-    text => !EMPTY_CELLS.includes(text),
-  );
-  return {rowNumber: row.number, ...result, excerpt};
+  return 'reason' in result ? describeSkippedRow(row, result) : result;
 }

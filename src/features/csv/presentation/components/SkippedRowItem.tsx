@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Badge, Text} from '@/components/ui';
+import {Badge, ListRow, Text} from '@/components/ui';
+import {formatYen} from '@/utils/money';
 
 import type {SkippedFileRow} from '../../domain/importPlan';
 
@@ -16,28 +16,45 @@ export function SkippedRowItem({
   hasFileName,
 }: SkippedRowItemProps): ReactNode {
   const {t} = useTranslation();
+  const {rowNumber, dateText, description, amount, value = '', fileName} = row;
+  const details = [
+    t('csvImport.rowNumber', {rowNumber}),
+    dateText === value ? '' : dateText,
+  ];
+
   return (
-    <View accessible className="gap-0.5 px-3.5 py-2.5">
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="bodyStrong">
-          {t('csvImport.rowNumber', {rowNumber: row.rowNumber})}
-        </Text>
-        {row.value ? (
-          <Badge label={row.value} color="amber" className="shrink" />
-        ) : null}
-      </View>
-      <Text variant="label" numberOfLines={2}>
-        {row.excerpt.join(t('common.separator'))}
-      </Text>
-      {hasFileName && (
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          ellipsizeMode="middle">
-          {row.fileName}
-        </Text>
-      )}
-    </View>
+    <ListRow
+      title={description || t('csvImport.blankName')}
+      subtitle={
+        <>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {details.filter(Boolean).join(t('common.separator'))}
+          </Text>
+          {hasFileName && (
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              ellipsizeMode="middle">
+              {fileName}
+            </Text>
+          )}
+          {value !== '' && (
+            <Badge
+              label={value}
+              color="amber"
+              className="mt-1 max-w-full self-start"
+            />
+          )}
+        </>
+      }
+      trailing={
+        amount !== null && (
+          <Text variant="bodyStrong" color="muted">
+            {formatYen(amount)}
+          </Text>
+        )
+      }
+    />
   );
 }

@@ -40,17 +40,17 @@ export function CsvExportScreen({
       <Button
         className="flex-1"
         variant="tonal"
-        icon={FolderDown}
-        label={t('csvExport.saveFile')}
-        disabled={isExporting}
-        onPress={() => startExport('file')}
-      />
-      <Button
-        className="flex-1"
         icon={Share}
         label={t('csvExport.share')}
         disabled={isExporting}
         onPress={() => startExport('shareSheet')}
+      />
+      <Button
+        className="flex-1"
+        icon={FolderDown}
+        label={t('csvExport.saveFile')}
+        disabled={isExporting}
+        onPress={() => startExport('file')}
       />
     </View>
   );

@@ -105,3 +105,9 @@ it.each([
 ])('skips a row as %s', (reason, row) => {
   expect(parseRow(row).reason).toBe(reason);
 });
+
+it('describes a skipped transfer by its accounts and amount', () => {
+  expect(
+    parseRow('2025-04-08,transfer,-,-,銀行,お財布,,,-,JPY,0,0,9000,0,9000,'),
+  ).toMatchObject({description: '銀行 → お財布', amount: 9000});
+});
