@@ -43,6 +43,14 @@ async function blockFileWrites(page: Page): Promise<void> {
   });
 }
 
+async function blockDownloads(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Injected failure');
+    };
+  });
+}
+
 test('backup and delete all', async ({page, t, captureScreen}) => {
   await page.addInitScript(key => {
     const timestamp = '2025-11-28T03:00:00.000Z';
@@ -81,6 +89,11 @@ test('backup and delete all', async ({page, t, captureScreen}) => {
   await page.getByRole('tab', {name: t('tabs.Settings')}).click();
   await getButton(page, t('backup.title')).click();
   await captureScreen('backup-export-empty');
+
+  await blockDownloads(page);
+  await getButton(page, t('backup.saveFile')).click();
+  await page.getByText(t('errors.exportFailed')).waitFor();
+  await captureScreen('backup-export-error');
 });
 
 test('restore', async ({page, t, captureScreen}) => {
@@ -126,6 +139,6 @@ test('restore', async ({page, t, captureScreen}) => {
 
   await blockFileWrites(page);
   await getButton(page, t('restore.confirmation.confirm')).click();
-  await page.getByText(t('backup.keepOpen')).waitFor();
+  await page.getByText(t('common.keepOpen')).waitFor();
   await captureScreen('backup-restore-progress');
 });

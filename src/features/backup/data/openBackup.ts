@@ -1,6 +1,5 @@
 import type {ArchiveEntry} from '@/services/archiver';
 import type {PickedFile} from '@/services/documentPicker';
-import type {FileSystem} from '@/services/fileSystem';
 import type {ProgressListener} from '@/utils/progress';
 
 import {normalizeSeparators, parseArchiveLayout} from '../domain/archiveLayout';

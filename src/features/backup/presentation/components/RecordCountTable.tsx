@@ -27,7 +27,7 @@ const TABLE_EMOJI: Record<TableName, EmojiName> = {
 };
 
 const DISPLAYED_TABLES = Object.keys(TABLE_EMOJI) as TableName[];
-const COLUMN_CLASSES = 'min-w-16 text-right';
+const COLUMN_CLASSES = 'min-w-14 text-right';
 
 interface CountRowProps {
   table: TableName;
@@ -50,7 +50,7 @@ function CountRow({table, storedCount, backupCount}: CountRowProps): ReactNode {
       aria-label={accessibilityLabel}
       className="min-h-10 flex-row items-center gap-2 px-3.5 py-1">
       <Emoji name={TABLE_EMOJI[table]} />
-      <Text className="ml-1 flex-1">{label}</Text>
+      <Text className="flex-1">{label}</Text>
       {isComparison && (
         <Text color="muted" className={COLUMN_CLASSES}>
           {formatInteger(storedCount)}
