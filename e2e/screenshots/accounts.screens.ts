@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
-import {expect, openApp, test} from '../support';
+import {addDaysToDate, toIsoDate} from '@/utils/dates';
+
+import {expect, openApp, pickDate, test} from '../support';
 
 const LONG_NAME = 'こもれび銀行の普通預金と家族全員の生活費'.repeat(3);
 const MAX_AMOUNT = '999999999';
@@ -56,7 +58,27 @@ test('accounts and fixed costs of the sample', async ({
   await pressButton(page, t('transfers.title'));
   await page.getByText(t('transfers.hint')).waitFor();
   await captureScreen('accounts-transfer');
-  await pressButton(page, t('common.close'));
+  await enterText(page, t('common.amount'), '50000');
+  await pressRow(
+    page,
+    t('common.labelWithValue', {
+      label: t('common.date'),
+      value: t('common.today'),
+    }),
+  );
+  await pickDate(page, addDaysToDate(toIsoDate(new Date()), 10));
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('common.save'));
+  await page.getByText(t('accounts.upcoming'), {exact: true}).hover();
+  await captureScreen('accounts-detail-future');
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText(t('accounts.openingBalance'))).toBeInViewport({
+      timeout: 1_000,
+    });
+  }).toPass();
+  await captureScreen('accounts-detail-last-page');
 
   await pressButton(page, t('accounts.edit'));
   await page.getByText(t('accounts.linkedMethods')).waitFor();

@@ -1,9 +1,7 @@
 import {sql} from 'kysely';
 
 import type {Database} from '@/database/database';
-import type {AccountMoveRow} from '@/database/tables';
-import {listCategories} from '@/features/categories/data/categoryRepository';
-import type {Category} from '@/features/categories/domain/category';
+import type {AccountMoveRow, CategoryRow} from '@/database/tables';
 import {indexById} from '@/utils/collections';
 
 import type {Movement, MovementOrigin} from '../domain/movement';
@@ -50,7 +48,7 @@ function listMovementRows(
 
 function getOrigin(
   {entryId, categoryId, transferId, otherAccountName}: MovementRow,
-  categoriesById: Map<string, Category>,
+  categoriesById: Map<string, CategoryRow>,
 ): MovementOrigin {
   const category = categoryId && categoriesById.get(categoryId);
   if (entryId && category) return {type: 'entry', entryId, category};
@@ -65,7 +63,9 @@ export async function listMovements(
   accountId: string,
   cursor: Movement | null,
 ): Promise<Movement[]> {
-  const categoriesById = indexById(await listCategories(database));
+  const categoriesById = indexById(
+    await database.selectFrom('categories').selectAll().execute(),
+  );
   let runningBalance = cursor
     ? cursor.runningBalance - cursor.amount
     : await getAccountBalance(database, accountId);

@@ -1,8 +1,8 @@
-import type {Category} from '@/features/categories/domain/category';
+import type {CategoryRow} from '@/database/tables';
 import type {IsoDate} from '@/utils/dates';
 
 export type MovementOrigin =
-  | {type: 'entry'; entryId: string; category: Category}
+  | {type: 'entry'; entryId: string; category: CategoryRow}
   | {type: 'transfer'; transferId: string; otherAccountName: string}
   | {type: 'adjustment'};
 

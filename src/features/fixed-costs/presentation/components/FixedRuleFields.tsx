@@ -90,7 +90,7 @@ export function FixedRuleFields({
           control={control}
           name="amount"
           label={t('common.amount')}
-          className="w-[40%]"
+          className="w-[43%]"
         />
         <CategoryField
           entryOptions={entryOptions}

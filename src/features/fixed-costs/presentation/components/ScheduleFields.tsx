@@ -1,4 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -45,13 +44,12 @@ export function ScheduleFields({
             value,
             label: formatDayOfMonth(value, t),
           }))}
-          className="w-[40%]"
+          className="w-[43%]"
         />
         <ControlledSelectField
           control={control}
           name="intervalMonths"
           label={t('fixedCosts.interval')}
-          icon={Repeat}
           options={INTERVAL_MONTH_COUNTS.map(value => ({
             value,
             label: formatInterval(value, t),
