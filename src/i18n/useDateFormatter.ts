@@ -41,13 +41,20 @@ function createDateFormatter(
 ): DateFormatter {
   const formatWithPattern = (date: IsoDate, pattern: string): string =>
     format(toLocalNoon(date), pattern, {locale: language === 'ja' ? ja : enUS});
-  const isThisYear = (date: IsoDate): boolean =>
-    date.slice(0, 4) === today.slice(0, 4);
+  const formatRangeWithPattern = (
+    {start, end}: DateRange,
+    pattern: string,
+  ): string =>
+    t('common.dateRange', {
+      start: formatWithPattern(start, pattern),
+      end: formatWithPattern(end, pattern),
+    });
+  const getDatePattern = (...dates: IsoDate[]): string =>
+    dates.every(date => date.startsWith(today.slice(0, 4)))
+      ? t('datePatterns.date')
+      : t('datePatterns.dateWithYear');
   const formatDate = (date: IsoDate): string =>
-    formatWithPattern(
-      date,
-      t(isThisYear(date) ? 'datePatterns.date' : 'datePatterns.dateWithYear'),
-    );
+    formatWithPattern(date, getDatePattern(date));
 
   return {
     formatDate,
@@ -62,13 +69,10 @@ function createDateFormatter(
         weekday: formatWithPattern(date, 'EEE'),
       }),
     formatWeekday: date => formatWithPattern(date, 'EEE'),
-    formatRange: ({start, end}) =>
-      t('common.dateRange', {start: formatDate(start), end: formatDate(end)}),
-    formatMonthRange: ({start, end}) =>
-      t('common.dateRange', {
-        start: formatWithPattern(start, t('datePatterns.date')),
-        end: formatWithPattern(end, t('datePatterns.date')),
-      }),
+    formatRange: range =>
+      formatRangeWithPattern(range, getDatePattern(range.start, range.end)),
+    formatMonthRange: range =>
+      formatRangeWithPattern(range, t('datePatterns.date')),
     formatMonth: month =>
       formatWithPattern(`${month}-01`, t('datePatterns.month')),
     formatShortMonth: month => formatWithPattern(`${month}-01`, 'MMM'),
