@@ -35,6 +35,11 @@ test('first entries', async ({page, t, captureScreen}) => {
   await page.getByText(t('ledger.emptyTitle')).waitFor();
   await captureScreen('ledger-empty');
 
+  await getButton(page, t('ledger.add')).click(LONG_PRESS);
+  await page.getByText(t('presets.emptyTitle')).waitFor();
+  await captureScreen('ledger-no-presets');
+  await getButton(page, t('common.close')).click();
+
   await getButton(page, t('monthSwitcher.previousMonth')).click();
   await captureScreen('ledger-empty-month');
 
@@ -94,6 +99,10 @@ test('history', async ({page, t, captureScreen}) => {
   await expect(page.getByText(`${t('entryKinds.income')} +`)).toBeHidden();
   await captureScreen('ledger-search');
 
+  await getButton(page, t('entryFilter.exportCsv')).hover();
+  await page.mouse.wheel(0, 10_000);
+  await captureScreen('ledger-second-page');
+
   await page.getByRole('searchbox').fill('%');
   await page.getByText(t('entryFilter.noResultsTitle')).waitFor();
   await captureScreen('ledger-no-results');
@@ -107,9 +116,9 @@ test('presets', async ({page, t, captureScreen}) => {
   await captureScreen('ledger-form');
 
   await getButton(page, t('presets.saveAs')).click();
-  await page.getByRole('textbox', {name: t('common.name')}).fill(LONG_NAME);
   await captureScreen('ledger-save-preset');
 
+  await page.getByRole('textbox', {name: t('common.name')}).fill(LONG_NAME);
   await getButton(page.getByRole('dialog'), t('common.save')).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, t('common.save')).click();
@@ -123,4 +132,19 @@ test('presets', async ({page, t, captureScreen}) => {
 
   await page.getByRole('button', {name: LONG_NAME}).click();
   await captureScreen('ledger-preset-form');
+});
+
+test('form on a medium screen', async ({page, t, captureScreen}) => {
+  await page.setViewportSize({width: 390, height: 844});
+  await openApp(page);
+  await getButton(page, t('ledger.add')).click();
+  await pressButtons(page, ['3', '00']);
+  await page.getByRole('switch', {name: t('entryKinds.refund')}).click();
+  await page
+    .getByRole('combobox', {name: t('fields.category')})
+    .selectOption({label: t('defaultCategories.education')});
+  await page
+    .getByRole('combobox', {name: t('fields.paymentMethod')})
+    .selectOption({label: t('defaultPaymentMethods.eMoney')});
+  await captureScreen('ledger-form-refund');
 });

@@ -3,7 +3,7 @@ import {formatInteger} from '@/utils/money';
 
 const OPERATORS = ['+', '−', '×', '÷'] as const;
 
-export type Operator = (typeof OPERATORS)[number];
+type Operator = (typeof OPERATORS)[number];
 type Digits = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | '00';
 export type CalculatorKey = Digits | Operator | 'backspace' | 'clear';
 

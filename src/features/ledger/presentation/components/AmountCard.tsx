@@ -26,7 +26,7 @@ export function AmountCard({control}: {control: EntryFormControl}): ReactNode {
 
   return (
     <View className="gap-1">
-      <View className="min-h-[72px] flex-row items-center gap-2 rounded-summary bg-surface-inverse px-5 py-1">
+      <View className="min-h-16 flex-row items-center gap-2 rounded-summary bg-surface-inverse px-5">
         {isSpending && (
           <View className="items-center gap-1">
             <Text aria-hidden variant="caption" color="on-inverse-muted">
@@ -55,7 +55,7 @@ export function AmountCard({control}: {control: EntryFormControl}): ReactNode {
               color="on-inverse-muted"
               numberOfLines={1}
               ellipsizeMode="head"
-              className="-mb-1">
+              className="-mb-1 mt-1">
               {calculation}
             </Text>
           )}

@@ -98,7 +98,7 @@ export function EntryForm({
       <View
         className="border-t border-border bg-surface"
         style={{marginBottom: -insets.bottom, paddingBottom: insets.bottom}}>
-        <View className="gap-1.5 px-5 py-2">
+        <View className="gap-1.5 px-5 py-1.5">
           {!isNoteFocused && (
             <Keypad isCompact={isShortScreen} onPressKey={pressKey} />
           )}
