@@ -33,7 +33,7 @@ import {getFoodLoss} from './foodLossRepository';
 const TREND_MONTH_COUNT = 12;
 
 /** The methods that have an expense or a refund in the month, largest first. */
-export async function listPaymentMethodTotals(
+async function listPaymentMethodTotals(
   database: Database,
   {month, monthStartDay, purpose}: SummaryScope,
 ): Promise<PaymentMethodTotal[]> {

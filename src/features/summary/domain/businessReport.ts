@@ -8,7 +8,7 @@ import {getMonthlyShareAmounts} from './businessShare';
 import type {MonthTotals} from './monthSummary';
 
 /** The entries of one calendar month, category and purpose. Income has no purpose. */
-export interface CategoryMonthTotals extends MonthTotals {
+interface CategoryMonthTotals extends MonthTotals {
   categoryId: string;
   purpose: Purpose | null;
 }

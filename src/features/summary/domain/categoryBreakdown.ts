@@ -14,7 +14,7 @@ export interface CategoryTotal {
   change: number;
 }
 
-export interface DonutSlice {
+interface DonutSlice {
   /** Null for the slice that combines the smallest categories. */
   category: Category | null;
   spending: number;

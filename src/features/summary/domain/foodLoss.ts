@@ -22,7 +22,7 @@ export interface MonthlyFoodLoss {
   usedUpCount: number;
 }
 
-export type FoodLossStatus =
+type FoodLossStatus =
   | 'noSpending'
   | 'nothingDiscarded'
   | 'noPrices'
