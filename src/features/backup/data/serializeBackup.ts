@@ -36,9 +36,10 @@ async function serializeTable(
       sql`${sql.lit(column)}, ${buildJsonValue(column, schema)}`,
   );
   const separator = `,\n${RECORD_INDENT}`;
+  // NOT INDEXED keeps insertion order without the cost of an ordered subquery.
   const {rows} = await sql<{records: string | null}>`
     select group_concat(json_object(${sql.join(members)}), ${separator}) as records
-    from (select * from ${sql.table(table)} order by rowid)`.execute(database);
+    from ${sql.table(table)} not indexed`.execute(database);
   const records = rows[0]?.records;
   return records ? `[\n${RECORD_INDENT}${records}\n  ]` : '[]';
 }
@@ -48,11 +49,12 @@ export async function serializeBackup(
   database: Database,
   header: BackupHeader,
 ): Promise<string> {
-  const members = Object.entries(header).map(
+  const headerLines = Object.entries(header).map(
     ([name, value]) => `  "${name}": ${JSON.stringify(value)}`,
   );
+  let json = `{\n${headerLines.join(',\n')}`;
   for (const table of TABLE_NAMES) {
-    members.push(`  "${table}": ${await serializeTable(database, table)}`);
+    json += `,\n  "${table}": ${await serializeTable(database, table)}`;
   }
-  return `{\n${members.join(',\n')}\n}\n`;
+  return `${json}\n}\n`;
 }

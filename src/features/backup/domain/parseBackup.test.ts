@@ -60,13 +60,14 @@ describe('the file as a whole', () => {
     expect(getRejection(text)).toMatchObject({reason});
   });
 
-  it('converts a timestamp with an offset to UTC', () => {
-    const backup = parseBackup(
-      buildJson({createdAt: '2027-01-05T12:00:00+09:00'}),
-    );
+  it.each(['2027-01-05T12:00:00+09:00', '2027-01-05 03:00:00.000Z'])(
+    'normalizes the timestamp %s',
+    createdAt => {
+      const backup = parseBackup(buildJson({createdAt}));
 
-    expect(backup.createdAt).toBe('2027-01-05T03:00:00.000Z');
-  });
+      expect(backup.createdAt).toBe('2027-01-05T03:00:00.000Z');
+    },
+  );
 
   it('ignores a lock setting', () => {
     const {settings} = parseBackup(buildJson({settings: {lockEnabled: false}}));
