@@ -11,7 +11,7 @@ const MESSAGES = {
   tooManyNames: 'The number of new categories and payment methods exceeds',
 };
 
-export type CsvFileErrorCode = keyof typeof MESSAGES;
+type CsvFileErrorCode = keyof typeof MESSAGES;
 
 /** No row can be imported. `detail` is the value with which the message ends. */
 export class CsvFileError extends Error {

@@ -9,7 +9,7 @@ import type {CsvRow} from '@/utils/csv';
 /** Matches an escape character in pasted text. With one, the file is not recognized as UTF-8. */
 const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/gu;
 
-export type ExportedEntry = Omit<EntryInput, 'receiptId'>;
+type ExportedEntry = Omit<EntryInput, 'receiptId'>;
 
 export function buildHeaderRow(t: TFunction): string[] {
   return [

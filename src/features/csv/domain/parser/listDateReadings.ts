@@ -8,7 +8,7 @@ import {normalizeText} from '../../../../utils/normalizeText';
 export const DATE_ORDERS = ['yearFirst', 'dayFirst', 'monthFirst'] as const;
 
 /** The date that a text means in each field order, or null where that order is impossible. */
-export type DateReadings = Record<(typeof DATE_ORDERS)[number], IsoDate | null>;
+type DateReadings = Record<(typeof DATE_ORDERS)[number], IsoDate | null>;
 
 /** Matches `(月)` in `2026/1/5(月)` and `monday, ` in `monday, january 5, 2026`. */
 const WEEKDAY_PATTERN =
