@@ -66,8 +66,9 @@ test('kitchen without records', async ({page, t, captureScreen}) => {
 
   const field = getField(page, t('shopping.addItem'));
   await field.fill(`${LONG_NAME} 12パック`);
-  await getButton(page, t('common.add')).click();
+  await field.press('Enter');
   await expect(field).toBeEmpty();
+  await expect(field).toBeFocused();
   await field.fill(`${LONG_NAME}あ`);
   await field.press('Enter');
   await captureScreen('kitchen-shopping-long');
@@ -110,6 +111,12 @@ test('fridge', async ({page, t, language, captureScreen}) => {
   await getButton(page, t('fridge.history.title')).click();
   await getButton(page, t('fridge.history.restore', {name: meat})).waitFor();
   await captureScreen('kitchen-history');
+
+  await getButton(page, t('fridge.history.restore', {name: meat})).click();
+  await captureScreen('kitchen-history-undo');
+  await getButton(page, t('common.back')).click();
+  await expect(meatRow).toHaveCount(2);
+  await captureScreen('kitchen-fridge-restored');
 });
 
 test('shopping', async ({page, t, language, captureScreen}) => {
@@ -120,8 +127,8 @@ test('shopping', async ({page, t, language, captureScreen}) => {
   await captureScreen('kitchen-shopping');
 
   await getButton(page, t('shopping.move.title')).click();
-  await getField(page, t('shopping.move.price', {name: salmon})).fill('398');
   await captureScreen('kitchen-move');
+  await getField(page, t('shopping.move.price', {name: salmon})).fill('398');
   await getButton(page, t('shopping.move.confirm', {itemCount: 2})).click();
   await page.getByRole('alert').click();
 
@@ -167,7 +174,8 @@ test('kitchen settings', async ({page, t, language, captureScreen}) => {
   await captureScreen('kitchen-shelf-life-no-results');
 
   await getButton(page, t('shelfLife.addTitle')).click();
+  await captureScreen('kitchen-shelf-life-add');
   await getField(page, t('shelfLife.days')).fill('9999');
   await getButton(page, t('common.save')).click();
-  await captureScreen('kitchen-shelf-life-add');
+  await captureScreen('kitchen-shelf-life-error');
 });

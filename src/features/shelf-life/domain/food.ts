@@ -4,7 +4,7 @@ import type {ShelfLifeRule} from './shelfLifeRule';
 /** Matches `卵`, `た` and `エ`. */
 const JAPANESE_CHARACTER_PATTERN = /[ぁ-ヿ一-鿿]/;
 
-export interface Spelling {
+interface Spelling {
   keyword: string;
   lookupKey: string;
 }

@@ -12,10 +12,24 @@ const SINGLE_FOOD_KINDS: KeywordKind[] = [
   'ingredient',
 ];
 
-/** Equal for names of the same food, such as 卵 and たまご 10個. */
-export function getFoodKey(name: string, rules: ShelfLifeRule[]): string {
+const foodKeysByRules = new WeakMap<ShelfLifeRule[], Map<string, string>>();
+
+function createFoodKey(name: string, rules: ShelfLifeRule[]): string {
   const rule = findShelfLifeRule(name, rules);
   return rule?.isFood && SINGLE_FOOD_KINDS.includes(getKeywordKind(rule))
     ? `food:${rule.foodId}`
     : `name:${normalizeText(name)}`;
+}
+
+/**
+ * Equal for names of the same food, such as 卵 and たまご 10個. Cached, because each search and each
+ * change of stock looks up every item.
+ */
+export function getFoodKey(name: string, rules: ShelfLifeRule[]): string {
+  const foodKeysByName =
+    foodKeysByRules.get(rules) ?? new Map<string, string>();
+  foodKeysByRules.set(rules, foodKeysByName);
+  const foodKey = foodKeysByName.get(name) ?? createFoodKey(name, rules);
+  foodKeysByName.set(name, foodKey);
+  return foodKey;
 }

@@ -34,8 +34,11 @@ export function suggestNames(
 ): string[] {
   const normalizedName = normalizeText(typedName);
   if (normalizedName === '') return [];
+  // One character occurs inside too many names, so it matches only their start.
   const matchingNames = knownNames.filter(name =>
-    normalizeText(name).includes(normalizedName),
+    normalizedName.length === 1
+      ? normalizeText(name).startsWith(normalizedName)
+      : normalizeText(name).includes(normalizedName),
   );
   return selectSuggestions(
     [...matchingNames, ...completeFoodName(typedName, foods)],

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '@/components/ui';
+import {useNextPageLoader} from '@/utils/useNextPageLoader';
 
 import type {ClosedStatus} from '../../domain/fridgeItem';
 import {HistoryRow} from '../components/HistoryRow';
@@ -29,6 +30,7 @@ export function FridgeHistoryScreen({
   const {navigate} = useNavigation();
   const [status, setStatus] = useState(route.params?.status);
   const historyQuery = useFridgeHistory(status);
+  const loadNextPage = useNextPageLoader(historyQuery);
   const restoreItem = useRestoreItem();
 
   return (
@@ -54,9 +56,7 @@ export function FridgeHistoryScreen({
             data={items}
             keyExtractor={item => item.id}
             maintainVisibleContentPosition={{disabled: true}}
-            onEndReached={() =>
-              historyQuery.fetchNextPage({cancelRefetch: false})
-            }
+            onEndReached={loadNextPage}
             renderItem={({item, index}) => (
               <HistoryRow
                 item={item}

@@ -24,7 +24,7 @@ export function QuickAdd(props: QuickAddOptions): ReactNode {
         isLabelHidden
         placeholder={t('shopping.addItem')}
         error={error}
-        returnKeyType="done"
+        returnKeyType="next"
         submitBehavior="submit"
         onChangeText={changeText}
         onSubmitEditing={() => submitText()}
