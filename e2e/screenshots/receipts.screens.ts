@@ -29,6 +29,11 @@ function getPastDate(dayCount: number): string {
 
 test('receipt review', async ({page, t, captureScreen}) => {
   await openApp(page, {sample: true});
+  await page.getByRole('tab', {name: t('tabs.Shopping')}).click();
+  await page
+    .getByRole('textbox', {name: t('shopping.addItem')})
+    .fill('ほうれん草');
+  await page.keyboard.press('Enter');
   await page.getByRole('tab', {name: t('tabs.Receipt')}).click();
   await captureScreen('receipts-permission');
 
@@ -99,6 +104,7 @@ test('receipt edits', async ({page, t, captureScreen}) => {
 
   await page.getByRole('button', {name: t('common.date')}).click();
   await pickDate(page, getPastDate(20));
+  await getButton(page, t('common.done')).click();
   await page.getByText(t('receiptReview.oldReceipt')).waitFor();
   await captureScreen('receipts-review-old');
 });

@@ -15,7 +15,7 @@ export interface Reconciliation {
   paidAmounts: number[];
 }
 
-export interface SplitAmounts {
+interface SplitAmounts {
   foodAmount: number;
   nonFoodAmount: number;
 }

@@ -5,8 +5,7 @@ import type {CameraHandle} from '@/services/camera';
 
 import {storeReceiptImage} from '../../data/receiptImages';
 
-export type PhotoFailure =
-  'captureFailed' | 'photoAccessDenied' | 'imageUnreadable';
+type PhotoFailure = 'captureFailed' | 'photoAccessDenied' | 'imageUnreadable';
 
 interface ReceiptPhoto {
   isBusy: boolean;
