@@ -70,18 +70,15 @@ textarea:focus {
   opacity: 0.7;
 }
 
-/* The browser build of expo-checkbox adds a second checkbox inside the app's own. */
-[role='checkbox'] input {
-  display: none;
-}
-
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
 
 /* The browser build of expo-checkbox draws its border on a square inner view. */
-[role='checkbox'] div:has(+ input) {
+[role='checkbox'] input + div {
+  background-position: center;
+  background-size: 80%;
   border-radius: inherit;
   background-color: transparent;
 }

@@ -32,7 +32,7 @@ interface SheetProps extends PropsWithChildren {
 
 function SheetHandle(): ReactNode {
   return (
-    <View className="items-center pb-1 pt-2.5">
+    <View className="-mb-1.5 h-6 items-center rounded-t-summary border-t border-border pt-2.5">
       <View className="h-1 w-10 rounded-full bg-muted/40" />
     </View>
   );
