@@ -8,7 +8,7 @@ import {
 } from '@/utils/dates';
 
 /** The schedule fields that the user edits. */
-export interface ScheduleInput {
+interface ScheduleInput {
   dayOfMonth: number;
   /** Counted from `startMonth`. */
   intervalMonths: number;
@@ -16,12 +16,12 @@ export interface ScheduleInput {
   isActive: boolean;
 }
 
-export interface Schedule extends ScheduleInput {
+interface Schedule extends ScheduleInput {
   /** No month up to and including this one is posted again. */
   lastPostedMonth: IsoMonth | null;
 }
 
-export interface SchedulePreview {
+interface SchedulePreview {
   /** The dates that saving posts, oldest first. */
   dueDates: IsoDate[];
   /** Null while paused. */
