@@ -188,7 +188,7 @@ test('category and payment method editors', async ({
 
   await pressRow(page, food);
   await captureScreen('accounts-category-form');
-  await page.getByRole('radio', {name: t('icons.pawPrints')}).click();
+  await page.getByRole('radio', {name: t('icons.dog')}).click();
   await captureScreen('accounts-category-icons');
   await pressButton(page, t('common.delete'));
   await page

@@ -135,7 +135,7 @@ const EMOJI_LOADERS = {
   hospital: () => require('@lobehub/fluent-emoji-3d/assets/1f3e5.webp'),
   palette: () => require('@lobehub/fluent-emoji-3d/assets/1f3a8.webp'),
   videoGame: () => require('@lobehub/fluent-emoji-3d/assets/1f3ae.webp'),
-  music: () => require('@lobehub/fluent-emoji-3d/assets/1f3b5.webp'),
+  guitar: () => require('@lobehub/fluent-emoji-3d/assets/1f3b8.webp'),
   soccerBall: () => require('@lobehub/fluent-emoji-3d/assets/26bd.webp'),
   shirt: () => require('@lobehub/fluent-emoji-3d/assets/1f455.webp'),
   scissors: () => require('@lobehub/fluent-emoji-3d/assets/2702-fe0f.webp'),
@@ -143,7 +143,7 @@ const EMOJI_LOADERS = {
   books: () => require('@lobehub/fluent-emoji-3d/assets/1f4da.webp'),
   graduationCap: () => require('@lobehub/fluent-emoji-3d/assets/1f393.webp'),
   teddyBear: () => require('@lobehub/fluent-emoji-3d/assets/1f9f8.webp'),
-  pawPrints: () => require('@lobehub/fluent-emoji-3d/assets/1f43e.webp'),
+  dog: () => require('@lobehub/fluent-emoji-3d/assets/1f415.webp'),
   tulip: () => require('@lobehub/fluent-emoji-3d/assets/1f337.webp'),
   governmentBuilding: () =>
     require('@lobehub/fluent-emoji-3d/assets/1f3db-fe0f.webp'),

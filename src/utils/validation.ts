@@ -7,7 +7,7 @@ import {parseYen} from './money';
 
 export const MAX_AMOUNT = 999_999_999;
 export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 2_000;
+const MAX_NOTE_LENGTH = 2_000;
 export const EARLIEST_DATE: IsoDate = '1970-01-01';
 
 /** The phone's SQLite binding truncates text at NUL. */

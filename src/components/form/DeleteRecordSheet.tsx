@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Badge, QueryContent, Sheet} from '@/components/ui';
 import {useShowToast} from '@/providers/OverlayProvider';
 import type {Mutation} from '@/providers/useAppMutation';
-import type {ReferenceCount} from '@/utils/entryReferences';
+import type {ReferenceCount} from '@/database/entryReferences';
 import {formatInteger} from '@/utils/money';
 
 import {DeletionContent, type DeletionProps} from './DeletionContent';

@@ -1,3 +1,4 @@
+export {ColorField, IconField} from './AppearanceFields';
 export {Checkbox} from './Checkbox';
 export {
   ControlledAmountField,
@@ -6,9 +7,10 @@ export {
   ControlledTextField,
 } from './ControlledFields';
 export {DateField} from './DateField';
-export {DatePickerOverlay} from './DatePickerOverlay';
+export {DeleteRecordSheet} from './DeleteRecordSheet';
 export {Field, FieldError, getControlClasses, type FieldProps} from './Field';
 export {FieldValue} from './FieldValue';
+export {FormScreen} from './FormScreen';
 export {OptionPicker} from './OptionPicker';
 export {SearchField} from './SearchField';
 export {SelectField} from './SelectField';

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
-import {useConfirmDiscard} from '@/components/ui/useConfirmDiscard';
+import {useConfirmDiscard} from '@/components/ui';
 
 interface UnsavedChangesGuard {
   /** Lets the following navigation leave the screen without asking. */

@@ -5,7 +5,7 @@ import {
   countReferences,
   reassignReferences,
   type ReferenceCount,
-} from '@/utils/entryReferences';
+} from '@/database/entryReferences';
 
 function selectTransferIds(accountId: string): RawBuilder<string> {
   return sql`(select transferId from accountMoves where accountId = ${accountId} and transferId is not null)`;

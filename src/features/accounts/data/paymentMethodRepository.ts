@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 
 import type {Database} from '@/database/database';
 import {createId} from '@/database/values';
-import {reassignReferences} from '@/utils/entryReferences';
+import {reassignReferences} from '@/database/entryReferences';
 
 import type {PaymentMethod, PaymentMethodInput} from '../domain/paymentMethod';
 

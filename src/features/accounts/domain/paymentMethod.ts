@@ -1,5 +1,3 @@
-import type {TFunction} from 'i18next';
-
 import type {DefaultPaymentMethodKey} from '@/database/enums';
 import type {PaymentMethodRow} from '@/database/tables';
 import type {EmojiName} from '@/theme/emoji';
@@ -24,14 +22,6 @@ const APPEARANCES: Record<DefaultPaymentMethodKey, Appearance> = {
   bankTransfer: {icon: 'bank', color: 'indigo'},
   unspecified: {icon: 'coin', color: 'slate'},
 };
-
-/** A default payment method follows the language until it is renamed. */
-export function getPaymentMethodName(
-  {name, defaultKey}: Pick<PaymentMethod, 'name' | 'defaultKey'>,
-  t: TFunction,
-): string {
-  return name ?? t(`defaultPaymentMethods.${defaultKey ?? 'unspecified'}`);
-}
 
 export function getPaymentMethodAppearance({
   defaultKey,

@@ -1,13 +1,10 @@
 import type {TFunction} from 'i18next';
 import * as z from 'zod';
 
+import {getPaymentMethodName} from '@/i18n/recordNames';
 import {createUniqueNameSchema} from '@/utils/uniqueName';
 
-import {
-  getPaymentMethodName,
-  type PaymentMethod,
-  type PaymentMethodInput,
-} from './paymentMethod';
+import type {PaymentMethod, PaymentMethodInput} from './paymentMethod';
 
 interface PaymentMethodDraft extends PaymentMethodInput {
   name: string;

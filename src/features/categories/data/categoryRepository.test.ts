@@ -1,6 +1,6 @@
 import {createFixedRule} from '@/features/fixed-costs/data/fixedRuleRepository';
 import {createEntry} from '@/features/ledger/data/entryRepository';
-import {countReferences} from '@/utils/entryReferences';
+import {countReferences} from '@/database/entryReferences';
 import {buildFixedRule} from '@test/accountHelpers';
 import {createTestDatabase} from '@test/createTestDatabase';
 import {buildExpense, TODAY} from '@test/factories';
@@ -33,7 +33,7 @@ it('adds a category after the others of its kind', async () => {
   const id = await createCategory(database, 'expense', {
     name: 'Pets',
     isFood: false,
-    icon: 'pawPrints',
+    icon: 'dog',
     color: 'pink',
   });
 

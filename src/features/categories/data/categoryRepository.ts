@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {Database} from '@/database/database';
 import type {CategoryKind} from '@/database/enums';
 import {createId, toSqlBoolean} from '@/database/values';
-import {reassignReferences} from '@/utils/entryReferences';
+import {reassignReferences} from '@/database/entryReferences';
 
 import type {Category, CategoryInput} from '../domain/category';
 

@@ -14,7 +14,7 @@ const PETS = {
   name: 'ペット',
   defaultKey: null,
   isFood: false,
-  icon: 'pawPrints',
+  icon: 'dog',
   color: 'pink',
 };
 

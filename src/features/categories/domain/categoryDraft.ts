@@ -1,11 +1,12 @@
 import type {TFunction} from 'i18next';
 import * as z from 'zod';
 
+import {getCategoryName} from '@/i18n/recordNames';
 import {EMOJI_NAMES, type EmojiName} from '@/theme/emoji';
 import {PALETTE_COLORS} from '@/theme/tokens';
 import {createUniqueNameSchema} from '@/utils/uniqueName';
 
-import {getCategoryName, type Category, type CategoryInput} from './category';
+import type {Category, CategoryInput} from './category';
 
 // prettier-ignore
 export const CATEGORY_ICONS = [
@@ -13,8 +14,8 @@ export const CATEGORY_ICONS = [
   'noodles', 'coffee', 'beer', 'shoppingCart', 'shoppingBags',
   'toiletPaper', 'house', 'couch', 'lightBulb', 'wrench',
   'train', 'car', 'fuelPump', 'bicycle', 'airplane',
-  'phone', 'laptop', 'television', 'videoGame', 'music',
-  'palette', 'soccerBall', 'camera', 'tulip', 'pawPrints',
+  'phone', 'laptop', 'television', 'videoGame', 'guitar',
+  'palette', 'soccerBall', 'camera', 'tulip', 'dog',
   'pill', 'hospital', 'shirt', 'scissors', 'lipstick',
   'gift', 'babyBottle', 'teddyBear', 'books', 'graduationCap',
   'governmentBuilding', 'shield', 'pencil', 'package', 'star',

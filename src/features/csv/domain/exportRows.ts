@@ -1,9 +1,8 @@
 import type {TFunction} from 'i18next';
 
-import {getPaymentMethodName} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
 import type {EntryInput} from '@/features/ledger/domain/entry';
 import type {EntryOptions} from '@/features/ledger/domain/entryOptions';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 import type {CsvRow} from '@/utils/csv';
 
 /** Matches an escape character in pasted text. With one, the file is not recognized as UTF-8. */

@@ -1,11 +1,8 @@
 import type {TFunction} from 'i18next';
 
-import {
-  getPaymentMethodAppearance,
-  getPaymentMethodName,
-} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getPaymentMethodAppearance} from '@/features/accounts/domain/paymentMethod';
 import type {EntryOptions} from '@/features/ledger/domain/entryOptions';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 import type {EmojiName} from '@/theme/emoji';
 import type {PaletteColor} from '@/theme/tokens';
 

@@ -11,7 +11,7 @@ const ICONS_BY_NAME = indexSpellings<EmojiName>({
   car: ['クルマ', '自動車', '車', 'Car'],
   couch: ['大型出費', '特別な支出'],
   banknote: ['現金・カード', '立替金返済'],
-  pawPrints: ['ペット', 'Pets'],
+  dog: ['ペット', 'Pets'],
   teddyBear: ['子ども', '子供', '育児', 'Children'],
   airplane: ['旅行', 'Travel'],
   chartIncreasing: ['配当所得', '投資'],

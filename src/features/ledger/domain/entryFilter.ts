@@ -1,10 +1,8 @@
 import type {TFunction} from 'i18next';
 
 import type {Purpose} from '@/database/enums';
-import {
-  getCategoryName,
-  type Category,
-} from '@/features/categories/domain/category';
+import type {Category} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import type {IsoDate} from '@/utils/dates';
 import {normalizeText} from '@/utils/normalizeText';
 

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import {getPaymentMethodName} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 import {formatSignedYen, formatYen} from '@/utils/money';
 
 import type {Entry} from './entry';

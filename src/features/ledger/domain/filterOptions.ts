@@ -1,8 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import {PURPOSES} from '@/database/enums';
-import {getPaymentMethodName} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 
 import {FILTER_KINDS, type EntryFilter} from './entryFilter';
 import type {EntryOptions} from './entryOptions';

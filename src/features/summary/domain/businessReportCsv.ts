@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {sumBy} from '@/utils/collections';
 import type {CsvRow} from '@/utils/csv';
 

@@ -3,8 +3,7 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ControlledTextField} from '@/components/form';
-import {ColorField, IconField} from '@/components/form/AppearanceFields';
+import {ColorField, ControlledTextField, IconField} from '@/components/form';
 import {EmojiCircle} from '@/components/ui';
 
 import type {Account} from '../../domain/account';

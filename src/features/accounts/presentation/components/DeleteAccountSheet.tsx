@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DeleteRecordSheet} from '@/components/form/DeleteRecordSheet';
+import {DeleteRecordSheet} from '@/components/form';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
 

@@ -1,16 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DeleteRecordSheet} from '@/components/form/DeleteRecordSheet';
+import {DeleteRecordSheet} from '@/components/form';
+import {getPaymentMethodName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
-import {countReferences} from '@/utils/entryReferences';
+import {countReferences} from '@/database/entryReferences';
 
 import {deletePaymentMethod} from '../../data/paymentMethodRepository';
-import {
-  getPaymentMethodName,
-  type PaymentMethod,
-} from '../../domain/paymentMethod';
+import type {PaymentMethod} from '../../domain/paymentMethod';
 
 interface DeletePaymentMethodSheetProps {
   method: PaymentMethod;

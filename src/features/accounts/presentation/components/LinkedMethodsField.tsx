@@ -5,11 +5,9 @@ import {View} from 'react-native';
 
 import {Field} from '@/components/form';
 import {Chip} from '@/components/ui';
+import {getPaymentMethodName} from '@/i18n/recordNames';
 
-import {
-  getPaymentMethodName,
-  type PaymentMethod,
-} from '../../domain/paymentMethod';
+import type {PaymentMethod} from '../../domain/paymentMethod';
 
 interface LinkedMethodsFieldProps {
   paymentMethods: PaymentMethod[];

@@ -1,15 +1,20 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Card, EmojiCircle, ListRow, Text} from '@/components/ui';
-import {ReorderableList} from '@/components/ui/ReorderableList';
+import {
+  Card,
+  EmojiCircle,
+  ListRow,
+  ReorderableList,
+  Text,
+} from '@/components/ui';
+import {getPaymentMethodName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 
 import {reorderPaymentMethods} from '../../data/paymentMethodRepository';
 import type {PaymentOptions} from '../../domain/accountDraft';
 import {
   getPaymentMethodAppearance,
-  getPaymentMethodName,
   type PaymentMethod,
 } from '../../domain/paymentMethod';
 

@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SummaryCard} from '@/components/ui';
-import {SummaryTile} from '@/components/ui/SummaryTile';
+import {SummaryCard, SummaryTile} from '@/components/ui';
 import {formatYen} from '@/utils/money';
 
 import {getBalanceTotals, type AccountSummary} from '../../domain/account';

@@ -1,8 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {QueryContent} from '@/components/ui';
-import {ListEditorScreen} from '@/components/ui/ListEditorScreen';
+import {ListEditorScreen, QueryContent} from '@/components/ui';
 
 import type {PaymentMethod} from '../../domain/paymentMethod';
 import {PaymentMethodList} from '../components/PaymentMethodList';

@@ -2,7 +2,7 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {FormScreen} from '@/components/form/FormScreen';
+import {FormScreen} from '@/components/form';
 import {QueryScreen} from '@/components/ui';
 import {useToday} from '@/providers/TodayProvider';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';

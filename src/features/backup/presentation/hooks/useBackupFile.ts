@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {ProgressRunner} from '@/components/ui/useProgress';
+import type {ProgressRunner} from '@/components/ui';
 import {useServices} from '@/providers/ServicesContext';
 import type {PickedFile} from '@/services/documentPicker';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useProgress, type Progress} from '@/components/ui/useProgress';
+import {type Progress, useProgress} from '@/components/ui';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {
   useRequestConfirmation,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useProgress, type Progress} from '@/components/ui/useProgress';
+import {type Progress, useProgress} from '@/components/ui';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {useRequestConfirmation} from '@/providers/OverlayProvider';
 import {useServices} from '@/providers/ServicesContext';

@@ -7,13 +7,13 @@ import {View} from 'react-native';
 import {
   Button,
   Notice,
+  ProgressOverlay,
   QueryContent,
   Screen,
   ScreenHeader,
   SectionHeader,
   Text,
 } from '@/components/ui';
-import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 
 import {BackupStatusCard} from '../components/BackupStatusCard';
 import {RecordCountTable} from '../components/RecordCountTable';

@@ -7,13 +7,13 @@ import {
   Button,
   Card,
   EmojiCircle,
+  ProgressOverlay,
   QueryContent,
   Screen,
   ScreenHeader,
   SectionHeader,
   Text,
 } from '@/components/ui';
-import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 
 import {BackUpFirstNotice} from '../components/BackUpFirstNotice';
 import {RecordCountTable} from '../components/RecordCountTable';

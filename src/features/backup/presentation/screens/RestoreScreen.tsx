@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, Screen, ScreenHeader} from '@/components/ui';
-import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
+import {Button, ProgressOverlay, Screen, ScreenHeader} from '@/components/ui';
 
 import {RestoreIntroduction} from '../components/RestoreIntroduction';
 import {RestorePreview} from '../components/RestorePreview';

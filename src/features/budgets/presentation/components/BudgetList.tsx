@@ -11,7 +11,7 @@ import {
   ListRow,
   SectionHeader,
 } from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 
 import {hasBudget, type CategoryBudget} from '../../domain/budget';
 import {BudgetRow} from './BudgetRow';

@@ -10,7 +10,7 @@ import {
   Touchable,
   type BadgeColor,
 } from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import type {ColorToken} from '@/theme/tokens';
 import {formatInteger, formatYen} from '@/utils/money';
 

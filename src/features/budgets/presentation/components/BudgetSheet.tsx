@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {ControlledAmountField} from '@/components/form';
 import {Button, Notice, Sheet} from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
 import {formatYen} from '@/utils/money';
 

@@ -2,8 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {LargeAmount, ProgressBar, SummaryCard, Text} from '@/components/ui';
-import {SummaryTile} from '@/components/ui/SummaryTile';
+import {
+  LargeAmount,
+  ProgressBar,
+  SummaryCard,
+  SummaryTile,
+  Text,
+} from '@/components/ui';
 import {sumBy} from '@/utils/collections';
 import {formatYen} from '@/utils/money';
 

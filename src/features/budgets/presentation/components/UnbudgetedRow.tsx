@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmojiCircle, Icon, ListRow} from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {formatYen} from '@/utils/money';
 
 import type {CategoryBudget} from '../../domain/budget';

@@ -3,8 +3,12 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ControlledTextField, SwitchRow} from '@/components/form';
-import {ColorField, IconField} from '@/components/form/AppearanceFields';
+import {
+  ColorField,
+  ControlledTextField,
+  IconField,
+  SwitchRow,
+} from '@/components/form';
 import {Card, EmojiCircle} from '@/components/ui';
 import type {CategoryKind} from '@/database/enums';
 

@@ -2,12 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Card, EmojiCircle, ListRow, SectionHeader} from '@/components/ui';
-import {ReorderableList} from '@/components/ui/ReorderableList';
+import {
+  Card,
+  EmojiCircle,
+  ListRow,
+  ReorderableList,
+  SectionHeader,
+} from '@/components/ui';
+import {getCategoryName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 
 import {reorderCategories} from '../../data/categoryRepository';
-import {getCategoryName, type Category} from '../../domain/category';
+import type {Category} from '../../domain/category';
 
 interface CategoryListProps {
   categories: Category[];

@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DeleteRecordSheet} from '@/components/form/DeleteRecordSheet';
+import {DeleteRecordSheet} from '@/components/form';
+import {getCategoryName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
-import {countReferences} from '@/utils/entryReferences';
+import {countReferences} from '@/database/entryReferences';
 
 import {deleteCategory} from '../../data/categoryRepository';
-import {getCategoryName, type Category} from '../../domain/category';
+import type {Category} from '../../domain/category';
 
 interface DeleteCategorySheetProps {
   category: Category;

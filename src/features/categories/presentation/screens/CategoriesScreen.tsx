@@ -2,8 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {QueryContent, SegmentedControl} from '@/components/ui';
-import {ListEditorScreen} from '@/components/ui/ListEditorScreen';
+import {
+  ListEditorScreen,
+  QueryContent,
+  SegmentedControl,
+} from '@/components/ui';
 import {CATEGORY_KINDS, type CategoryKind} from '@/database/enums';
 
 import {CategoryList} from '../components/CategoryList';

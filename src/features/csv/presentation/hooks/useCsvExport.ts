@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useProgress, type Progress} from '@/components/ui/useProgress';
+import {type Progress, useProgress} from '@/components/ui';
 import type {EntryFilter} from '@/features/ledger/domain/entryFilter';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {useShowToast} from '@/providers/OverlayProvider';

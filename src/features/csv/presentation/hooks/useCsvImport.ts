@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useUnsavedChangesGuard} from '@/components/form';
-import type {ProgressRunner} from '@/components/ui/useProgress';
+import type {ProgressRunner} from '@/components/ui';
 import {useDatabase} from '@/providers/DatabaseContext';
 import {useServices} from '@/providers/ServicesContext';
 import {useToday} from '@/providers/TodayProvider';

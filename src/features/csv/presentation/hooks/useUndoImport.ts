@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import type {ProgressRunner} from '@/components/ui/useProgress';
+import type {ProgressRunner} from '@/components/ui';
 import {
   useRequestConfirmation,
   useShowToast,

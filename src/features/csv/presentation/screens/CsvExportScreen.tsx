@@ -9,11 +9,11 @@ import {
   Button,
   Chip,
   ChipRow,
+  ProgressOverlay,
   QueryContent,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
 import type {EntryFilter} from '@/features/ledger/domain/entryFilter';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
 

@@ -2,9 +2,14 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, IconButton, Screen, ScreenHeader} from '@/components/ui';
-import {ProgressOverlay} from '@/components/ui/ProgressOverlay';
-import {useProgress} from '@/components/ui/useProgress';
+import {
+  Button,
+  IconButton,
+  ProgressOverlay,
+  Screen,
+  ScreenHeader,
+  useProgress,
+} from '@/components/ui';
 
 import {ImportHistory} from '../components/ImportHistory';
 import {ImportPreview} from '../components/ImportPreview';

@@ -8,9 +8,9 @@ import {
   LargeAmount,
   SectionHeader,
   SummaryCard,
+  SummaryTile,
   Text,
 } from '@/components/ui';
-import {SummaryTile} from '@/components/ui/SummaryTile';
 import {indexById} from '@/utils/collections';
 import {formatSignedYen, formatYen} from '@/utils/money';
 

@@ -2,8 +2,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, EmptyState, SectionHeader} from '@/components/ui';
-import {AnimatedList} from '@/components/ui/AnimatedList';
+import {AnimatedList, Button, EmptyState, SectionHeader} from '@/components/ui';
 import type {StorageLocation} from '@/database/enums';
 import {useShelfLifeRules} from '@/features/shelf-life/presentation/hooks/useShelfLifeRules';
 import {useToday} from '@/providers/TodayProvider';

@@ -4,10 +4,8 @@ import {ScrollView, View} from 'react-native';
 
 import {OptionPicker} from '@/components/form';
 import {Touchable} from '@/components/ui';
-import {
-  getCategoryName,
-  type Category,
-} from '@/features/categories/domain/category';
+import type {Category} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 
 import {CategoryTile} from './CategoryTile';
 

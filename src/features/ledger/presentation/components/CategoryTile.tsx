@@ -4,10 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmojiCircle, Icon, Text} from '@/components/ui';
-import {
-  getCategoryName,
-  type Category,
-} from '@/features/categories/domain/category';
+import type {Category} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 
 interface CategoryTileProps {
   /** Without it, the tile reads "More". */

@@ -7,8 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {SelectField, type FieldProps} from '@/components/form';
 import {SegmentedControl} from '@/components/ui';
 import {PURPOSES, type CategoryKind, type Purpose} from '@/database/enums';
-import {getPaymentMethodName} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 
 import {
   selectPayment,

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {AccessibilityProps} from 'react-native';
 
 import {EmojiCircle, ListRow, Text} from '@/components/ui';
-import {getPaymentMethodName} from '@/features/accounts/domain/paymentMethod';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 
 import type {EntryOptions} from '../../domain/entryOptions';
 import type {Preset} from '../../domain/preset';

@@ -6,8 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {EmojiCircle, Entrance, IconButton, Text} from '@/components/ui';
-import {ModalLayer} from '@/components/ui/ModalLayer';
+import {
+  EmojiCircle,
+  Entrance,
+  IconButton,
+  ModalLayer,
+  Text,
+} from '@/components/ui';
 import {useIsContentCovered} from '@/providers/ContentCoveredContext';
 import {useOverlayState} from '@/providers/OverlayProvider';
 

@@ -47,5 +47,5 @@ export const HOUSEHOLD_GOODS: FoodRow[] = [
   ['tobacco', 365, 'pantry', null, 'package', 'たばこ|煙草|メビウス|セブンスター|マールボロ|アイコス|テリア|tobacco|cigarette'],
   ['toys', 365, 'pantry', null, 'teddyBear', 'おもちゃ|玩具|ぬいぐるみ|ゲーム|パズル|トランプ|風船|キーホルダー|ストラップ|フィギュア|置物|食品サンプル|toy|puzzle|balloon'],
   ['carSupplies', 365, 'pantry', null, 'car', 'カー用品|洗車|タイヤ|ウォッシャー液|自転車|car supplies'],
-  ['petSupplies', 365, 'pantry', null, 'pawPrints', 'ペット用品|ペット用|ペットフード|ペットシーツ|ペットシート|ドッグフード|ドックフード|キャットフード|キャット|猫|犬|猫用|犬用|ねこ用|いぬ用|ねこ砂|ちゅーる|モンプチ|カルカン|シーバ|銀のスプーン|ペディグリー|ロイヤルカナン|えさ|餌|金魚|肉球|ハムスター|ワンちゃん|首輪|pet supplies|pet food|dog|cat|litter|kibble|fish food|bird seed|CIAO'],
+  ['petSupplies', 365, 'pantry', null, 'dog', 'ペット用品|ペット用|ペットフード|ペットシーツ|ペットシート|ドッグフード|ドックフード|キャットフード|キャット|猫|犬|猫用|犬用|ねこ用|いぬ用|ねこ砂|ちゅーる|モンプチ|カルカン|シーバ|銀のスプーン|ペディグリー|ロイヤルカナン|えさ|餌|金魚|肉球|ハムスター|ワンちゃん|首輪|pet supplies|pet food|dog|cat|litter|kibble|fish food|bird seed|CIAO'],
 ];

@@ -1,8 +1,12 @@
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CardSegment, EmptyState, SectionHeader} from '@/components/ui';
-import {AnimatedList} from '@/components/ui/AnimatedList';
+import {
+  AnimatedList,
+  CardSegment,
+  EmptyState,
+  SectionHeader,
+} from '@/components/ui';
 import {getFoodKey} from '@/features/shelf-life/domain/getFoodKey';
 import type {ShelfLifeRule} from '@/features/shelf-life/domain/shelfLifeRule';
 

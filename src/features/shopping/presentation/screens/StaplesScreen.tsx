@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
+  AnimatedList,
   Button,
   CardSegment,
   EmptyState,
@@ -13,7 +14,6 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import {AnimatedList} from '@/components/ui/AnimatedList';
 import {FoodIcon} from '@/features/shelf-life/presentation/components/FoodIcon';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
 

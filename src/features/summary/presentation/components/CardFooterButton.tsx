@@ -1,8 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 
-import {Icon, Text, Touchable} from '@/components/ui';
-import type {TouchableProps} from '@/components/ui/Touchable';
+import {Icon, Text, Touchable, type TouchableProps} from '@/components/ui';
 
 interface CardFooterButtonProps extends TouchableProps {
   label: string;

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {ControlledTextField} from '@/components/form';
 import {Button, Sheet, Text} from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {formatYen} from '@/utils/money';
 
 import {

@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {LargeAmount, SummaryCard, Text} from '@/components/ui';
-import {SummaryTile} from '@/components/ui/SummaryTile';
+import {LargeAmount, SummaryCard, SummaryTile, Text} from '@/components/ui';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
 import {formatYen} from '@/utils/money';
 

@@ -10,7 +10,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {sumBy} from '@/utils/collections';
 import {formatYen} from '@/utils/money';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {Entrance, Text} from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {useTheme} from '@/providers/ThemeProvider';
 import {PALETTE} from '@/theme/tokens';
 import {sumBy} from '@/utils/collections';

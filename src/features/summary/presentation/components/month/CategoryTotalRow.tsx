@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmojiCircle, ListRow, Text} from '@/components/ui';
-import {getCategoryName} from '@/features/categories/domain/category';
+import {getCategoryName} from '@/i18n/recordNames';
 import {formatSignedYen, formatYen} from '@/utils/money';
 
 import type {CategoryTotal} from '../../../domain/categoryBreakdown';

@@ -2,10 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card, EmojiCircle, ListRow, SectionHeader, Text} from '@/components/ui';
-import {
-  getPaymentMethodAppearance,
-  getPaymentMethodName,
-} from '@/features/accounts/domain/paymentMethod';
+import {getPaymentMethodAppearance} from '@/features/accounts/domain/paymentMethod';
+import {getPaymentMethodName} from '@/i18n/recordNames';
 import {formatYen} from '@/utils/money';
 
 import type {PaymentMethodTotal} from '../../../domain/monthSummary';

@@ -1,4 +1,4 @@
-import type {Database} from '@/database/database';
+import type {Database} from './database';
 
 /** A foreign key that entries, presets and fixed-cost rules all have. */
 type ReferenceColumn = 'categoryId' | 'paymentMethodId' | 'accountId';
