@@ -34,7 +34,7 @@ export {YearSwitcher} from './Stepper';
 export {SummaryTile} from './SummaryTile';
 export {SwipeToDelete} from './SwipeToDelete';
 export {MAX_FONT_SCALE, Text, type TextColor} from './Text';
-export {Touchable} from './Touchable';
+export {Touchable, type TouchableProps} from './Touchable';
 export {useBackButton} from './useBackButton';
 export {useConfirmDiscard} from './useConfirmDiscard';
 export {useExclusiveAction} from './useExclusiveAction';
