@@ -14,5 +14,6 @@ export default defineConfig({
     createScreenProject('dark', 'en', 'large'),
     createScreenProject('dark', 'ja', 'small'),
     createScreenProject('dark', 'ja', 'large'),
+    {name: 'large-text', testMatch: '*.screens.ts', use: {hasLargeText: true}},
   ],
 });

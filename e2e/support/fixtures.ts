@@ -6,6 +6,7 @@ import {createI18n} from '@/i18n/createI18n';
 
 import {expectNoAxeViolations} from './accessibility';
 import {REPOSITORY_ROOT} from './baseConfig';
+import {emulateLargeText} from './emulateLargeText';
 import {guardedTest} from './guardedTest';
 import type {ScreenOptions} from './screenProject';
 import {waitForStableScreen} from './waitForStableScreen';
@@ -18,14 +19,16 @@ interface Fixtures {
 }
 
 export const test = guardedTest.extend<ScreenOptions & Fixtures>({
+  hasLargeText: [false, {option: true}],
   language: ['en', {option: true}],
   safeAreaInsets: [{top: 0, bottom: 0}, {option: true}],
 
-  page: async ({page, context, safeAreaInsets}, provide) => {
+  page: async ({page, context, hasLargeText, safeAreaInsets}, provide) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: safeAreaInsets,
     });
+    if (hasLargeText) await emulateLargeText(page);
     await provide(page);
   },
 

@@ -17,6 +17,7 @@ const PHONES = {
 };
 
 export interface ScreenOptions {
+  hasLargeText: boolean;
   language: Language;
   safeAreaInsets: {top: number; bottom: number};
 }

@@ -118,6 +118,13 @@ export const FONT_SIZES: Record<string, [string, string]> = {
   micro: ['10px', '14px'],
 };
 
+const HEADING_SIZE_NAMES = ['display', 'title', 'heading'];
+
+/** Headings grow less than body text under the system text size, as on both platforms. */
+export function getMaxFontScale(sizeName: string): number {
+  return HEADING_SIZE_NAMES.includes(sizeName) ? 1.2 : 1.5;
+}
+
 export const RADII = {summary: 24, card: 16, control: 12};
 
 export const SCREEN_PADDING = 20;

@@ -9,9 +9,9 @@ import {
 } from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 
-import {Icon, IsInSheetContext, MAX_FONT_SCALE} from '@/components/ui';
+import {Icon, IsInSheetContext} from '@/components/ui';
 import {useTheme} from '@/providers/ThemeProvider';
-import {FONT_FAMILIES} from '@/theme/tokens';
+import {FONT_FAMILIES, getMaxFontScale} from '@/theme/tokens';
 
 import {Field, getControlClasses, type FieldProps} from './Field';
 
@@ -73,7 +73,7 @@ export function TextField({
         <Input
           aria-label={label}
           defaultValue={initialText}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           style={[styles.input, {color: colors.text}]}

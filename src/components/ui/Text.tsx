@@ -4,6 +4,8 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import {getMaxFontScale} from '@/theme/tokens';
+
 const VARIANT_CLASSES = {
   display: 'font-strong text-display',
   title: 'font-strong text-title',
@@ -40,11 +42,6 @@ const COLOR_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-/** Headings grow less than body text under the system text size, as on both platforms. */
-const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'heading'];
-const MAX_HEADING_FONT_SCALE = 1.3;
-export const MAX_FONT_SCALE = 1.6;
-
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
@@ -60,11 +57,7 @@ export function Text({
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
-      maxFontSizeMultiplier={
-        HEADING_VARIANTS.includes(variant)
-          ? MAX_HEADING_FONT_SCALE
-          : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
     />
   );

@@ -33,7 +33,7 @@ export {IsInSheetContext, Sheet} from './Sheet';
 export {YearSwitcher} from './Stepper';
 export {SummaryTile} from './SummaryTile';
 export {SwipeToDelete} from './SwipeToDelete';
-export {MAX_FONT_SCALE, Text, type TextColor} from './Text';
+export {Text, type TextColor} from './Text';
 export {Touchable, type TouchableProps} from './Touchable';
 export {useBackButton} from './useBackButton';
 export {useConfirmDiscard} from './useConfirmDiscard';
