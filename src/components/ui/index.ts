@@ -13,6 +13,7 @@ export {FloatingAddButton} from './FloatingAddButton';
 export {Icon} from './Icon';
 export {IconButton} from './IconButton';
 export {IconTile} from './IconTile';
+export {LabeledValue} from './LabeledValue';
 export {LargeAmount} from './LargeAmount';
 export {ListEditorScreen} from './ListEditorScreen';
 export {ListRow} from './ListRow';
