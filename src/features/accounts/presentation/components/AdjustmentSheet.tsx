@@ -3,7 +3,11 @@ import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {ControlledDateField, ControlledTextField} from '@/components/form';
+import {
+  ControlledDateField,
+  ControlledTextField,
+  SheetActions,
+} from '@/components/form';
 import {Sheet} from '@/components/ui';
 import {useShowToast} from '@/providers/OverlayProvider';
 import {useToday} from '@/providers/TodayProvider';
@@ -18,7 +22,6 @@ import {
 import {createAdjustmentSchema} from '../../domain/adjustment';
 import type {Movement} from '../../domain/movement';
 import {ControlledSignedAmountField} from './ControlledSignedAmountField';
-import {SheetActions} from './SheetActions';
 
 interface AdjustmentSheetProps {
   adjustment: Movement;

@@ -4,7 +4,11 @@ import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {ControlledSelectField, ControlledTextField} from '@/components/form';
+import {
+  ControlledSelectField,
+  ControlledTextField,
+  SheetActions,
+} from '@/components/form';
 import {Sheet} from '@/components/ui';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 
@@ -20,7 +24,6 @@ import {
 } from '../../domain/paymentMethodDraft';
 import {toAccountOption} from '../toAccountOption';
 import {DeletePaymentMethodSheet} from './DeletePaymentMethodSheet';
-import {SheetActions} from './SheetActions';
 
 interface PaymentMethodSheetProps extends PaymentOptions {
   /** Null for a new payment method. */

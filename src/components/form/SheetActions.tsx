@@ -5,23 +5,29 @@ import {View} from 'react-native';
 import {Button} from '@/components/ui';
 
 interface SheetActionsProps {
+  deleteLabel?: string;
   onSave(): unknown;
+  /** Omit it for a record that has not been saved yet. */
   onDelete?(): unknown;
 }
 
-export function SheetActions({onSave, onDelete}: SheetActionsProps): ReactNode {
+export function SheetActions({
+  deleteLabel,
+  onSave,
+  onDelete,
+}: SheetActionsProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {onDelete && (
         <Button
-          label={t('common.delete')}
+          label={deleteLabel ?? t('common.delete')}
           variant="destructive"
-          className="min-w-24"
+          className="grow"
           onPress={onDelete}
         />
       )}
-      <Button label={t('common.save')} className="flex-1" onPress={onSave} />
+      <Button label={t('common.save')} className="grow-[4]" onPress={onSave} />
     </View>
   );
 }
