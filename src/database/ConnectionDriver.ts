@@ -7,6 +7,8 @@ import type {
 
 import type {SqlConnection, SqlValue} from '@/services/sql';
 
+import {isNoTransactionError} from './sqliteErrors';
+
 /**
  * A Kysely driver over one SQL connection. Callers acquire it in FIFO order, so a query on the
  * outer database deadlocks inside a transaction: pass the transaction down instead.
@@ -56,7 +58,12 @@ export class ConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async rollbackTransaction(): Promise<void> {
-    await this.connection.execute('ROLLBACK', []);
+    try {
+      await this.connection.execute('ROLLBACK', []);
+    } catch (error) {
+      // SQLite rolls back by itself on a full disk or an I/O error. Throwing would hide that cause.
+      if (!isNoTransactionError(error)) throw error;
+    }
   }
 
   destroy(): Promise<void> {

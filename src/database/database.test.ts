@@ -21,6 +21,16 @@ async function listIds(database, table) {
   return rows.map(row => row.id);
 }
 
+/** The second insert fails with SQLITE_FULL, because the file cannot grow. */
+async function writeUntilFull(database) {
+  await sql`PRAGMA max_page_count = 1`.execute(database);
+  const largeStaple = {...buildStaple('b'), name: 'x'.repeat(100_000)};
+  await database.transaction().execute(async transaction => {
+    await insertRows(transaction, 'staples', [buildStaple('a')]);
+    await insertRows(transaction, 'staples', [largeStaple]);
+  });
+}
+
 describe('a new database', () => {
   it('has the default payment methods', async () => {
     const database = await createTestDatabase();
@@ -120,6 +130,33 @@ describe('a transaction', () => {
 
     await expect(write).rejects.toThrow();
     expect(await listIds(database, 'staples')).toEqual([]);
+  });
+
+  it('reports the cause when SQLite has rolled back by itself', async () => {
+    const database = await createTestDatabase();
+
+    await expect(writeUntilFull(database)).rejects.toThrow('disk is full');
+  });
+
+  it('writes nothing when the disk fills', async () => {
+    const database = await createTestDatabase();
+
+    await Promise.allSettled([writeUntilFull(database)]);
+
+    expect(await listIds(database, 'staples')).toEqual([]);
+  });
+
+  it('commits after an earlier one filled the disk', async () => {
+    const database = await createTestDatabase();
+    await Promise.allSettled([writeUntilFull(database)]);
+
+    await database
+      .transaction()
+      .execute(transaction =>
+        insertRows(transaction, 'staples', [buildStaple('c')]),
+      );
+
+    expect(await listIds(database, 'staples')).toEqual(['c']);
   });
 
   it('finishes before a later query runs', async () => {

@@ -64,3 +64,28 @@ it('renders no content before the lock flag is read', async () => {
 
   expect(screen.queryAllByText(/./, {includeHiddenElements: true})).toEqual([]);
 });
+
+it('opens the app when the temporary directory cannot be reset', async () => {
+  await renderApp({
+    seed: (_database, {fileSystem}) => {
+      fileSystem.createDirectory = () => Promise.reject(new Error('disk full'));
+    },
+  });
+
+  expect(screen.getByRole('tab', {name: 'Ledger'})).toBeOnTheScreen();
+});
+
+it('applies the stored appearance before hiding the launch screen', async () => {
+  let revealedColorScheme;
+
+  await renderApp({
+    settings: {appearance: 'dark'},
+    seed: (_database, {device}) => {
+      device.hideLaunchScreen = () => {
+        revealedColorScheme ??= device.colorScheme;
+      };
+    },
+  });
+
+  expect(revealedColorScheme).toBe('dark');
+});

@@ -22,7 +22,10 @@ export function Startup({children}: PropsWithChildren): ReactNode {
     await Promise.all([
       loadFonts(),
       loadSettings(),
-      resetDirectory(fileSystem, fileSystem.temporaryDirectory),
+      // A full disk must not keep the user from reading or deleting records.
+      resetDirectory(fileSystem, fileSystem.temporaryDirectory).catch(
+        () => undefined,
+      ),
     ]);
     return openDatabase(sqlEngine);
   }

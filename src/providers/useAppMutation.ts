@@ -2,9 +2,11 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {isDiskFullError} from '@/database/sqliteErrors';
 import type {TranslationKey} from '@/i18n/createI18n';
 
 import {useShowToast} from './OverlayProvider';
+import {refreshQueries} from './refreshQueries';
 
 export type MutationResult<Value> =
   {isSuccess: true; value: Value} | {isSuccess: false};
@@ -25,10 +27,14 @@ export function useAppMutation<Args extends unknown[], Value>(
 
   const {mutateAsync} = useMutation({
     mutationFn: (args: Args) => write(...args),
-    onError: () => showToast({message: t(errorKey), isError: true}),
+    onError: error =>
+      showToast({
+        message: t(isDiskFullError(error) ? 'storage.full' : errorKey),
+        isError: true,
+      }),
     onSettled: () => {
       // Not awaited, so that a form closes without waiting for the screens behind it.
-      queryClient.invalidateQueries();
+      refreshQueries(queryClient);
     },
   });
 

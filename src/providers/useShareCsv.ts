@@ -10,6 +10,8 @@ export function useShareCsv(): (
   const {fileSystem, sharing} = useServices();
   return async (fileName, rows) => {
     const path = `${fileSystem.temporaryDirectory}/${fileName}`;
+    // The operating system can clear the directory at any time.
+    await fileSystem.createDirectory(fileSystem.temporaryDirectory);
     await fileSystem.writeText(path, formatCsv(rows));
     await sharing.shareFile(path, 'text/csv');
   };

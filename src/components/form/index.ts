@@ -15,7 +15,7 @@ export {OptionPicker} from './OptionPicker';
 export {SearchField} from './SearchField';
 export {SelectField} from './SelectField';
 export {SelectRow} from './SelectRow';
-export * from './SheetActions';
+export {SheetActions} from './SheetActions';
 export {Switch, SwitchRow} from './SwitchRow';
 export {TextField} from './TextField';
 export {useUnsavedChangesGuard} from './useUnsavedChangesGuard';
