@@ -40,3 +40,31 @@ it('reverts a change whose write fails', async () => {
 
   expect(store.getState().settings.lockEnabled).toBe(false);
 });
+
+it('reverts two overlapping changes when both writes fail', async () => {
+  const store = createSettingsStore({
+    setItem: () => Promise.reject(new Error('disk full')),
+  });
+  const {saveSettings} = store.getState();
+
+  await Promise.allSettled([
+    saveSettings({lockEnabled: true}),
+    saveSettings({lastTab: 'Fridge'}),
+  ]);
+
+  expect(store.getState().settings).toMatchObject({
+    lockEnabled: false,
+    lastTab: 'Ledger',
+  });
+});
+
+it.each(['{"lockEna', '{"monthStartDay":99}'])(
+  'enables the lock when the stored value is the corrupt %s',
+  async storedJson => {
+    const store = createSettingsStore(createStorage(storedJson));
+
+    await store.getState().loadSettings();
+
+    expect(store.getState().settings.lockEnabled).toBe(true);
+  },
+);

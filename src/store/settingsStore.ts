@@ -8,7 +8,7 @@ export const SETTINGS_STORAGE_KEY = 'settings';
 
 interface SettingsState {
   settings: Settings;
-  /** Rejects when the stored value is unreadable, because the defaults would disable the lock. */
+  /** Rejects when the storage cannot be read, because the defaults would disable the lock. */
   loadSettings(): Promise<void>;
   /** Applies `changes` immediately. When the write fails, it reverts them and rejects. */
   saveSettings(changes: Partial<Settings>): Promise<void>;
@@ -16,25 +16,37 @@ interface SettingsState {
 
 export type SettingsStore = StoreApi<SettingsState>;
 
+/** No retry repairs a corrupt value, so it loads as the defaults with the lock enabled. */
+function parseStoredSettings(json: string): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(json));
+  } catch {
+    return {...DEFAULT_SETTINGS, lockEnabled: true};
+  }
+}
+
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
+  let storedSettings = DEFAULT_SETTINGS;
+
   return createStore<SettingsState>((setState, getState) => ({
-    settings: DEFAULT_SETTINGS,
+    settings: storedSettings,
 
     loadSettings: async () => {
       const json = await storage.getItem(SETTINGS_STORAGE_KEY);
-      setState({settings: settingsSchema.parse(JSON.parse(json ?? '{}'))});
+      storedSettings = parseStoredSettings(json ?? '{}');
+      setState({settings: storedSettings});
     },
 
     saveSettings: async changes => {
-      const previousSettings = getState().settings;
-      const settings = {...previousSettings, ...changes};
+      const settings = {...getState().settings, ...changes};
       setState({settings});
       try {
         await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(settings));
+        storedSettings = settings;
       } catch (error) {
-        // A later save has already replaced the stored value with its own state.
+        // A later save includes `changes`, and reverts them if it fails too.
         if (getState().settings === settings)
-          setState({settings: previousSettings});
+          setState({settings: storedSettings});
         throw error;
       }
     },
