@@ -92,6 +92,21 @@ describe('isLocked', () => {
 
     expect(state.isLocked).toBe(false);
   });
+
+  it('is false when the passcode result follows the active state', () => {
+    const state = reduceFromLaunch(
+      PROMPT_OPENED,
+      changeLifecycle('background'),
+      changeLifecycle('active', 90_000),
+      closePrompt('success', 90_100),
+    );
+
+    expect(state.isLocked).toBe(false);
+  });
+
+  it('stays false when an earlier prompt fails after the unlock', () => {
+    expect(reduceFromUnlocked(closePrompt('failed')).isLocked).toBe(false);
+  });
 });
 
 describe('isPromptDue', () => {

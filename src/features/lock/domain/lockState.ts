@@ -40,12 +40,7 @@ export function createLockState(
 }
 
 function lockApp(state: LockState): LockState {
-  return {
-    ...state,
-    isLocked: true,
-    prompt: state.prompt === 'open' ? 'open' : 'due',
-    gracePeriodStart: null,
-  };
+  return {...state, isLocked: true, prompt: 'due', gracePeriodStart: null};
 }
 
 /** Android reports system UI, including the passcode screen, as background. */
@@ -57,6 +52,9 @@ function enterBackground(state: LockState, timestamp: number): LockState {
 
 function enterForeground(state: LockState, timestamp: number): LockState {
   if (state.gracePeriodStart === null) return state;
+  // Android never answers a prompt that starts as the app leaves; `cancelled` offers a retry.
+  if (state.prompt === 'open')
+    return {...state, prompt: 'cancelled', gracePeriodStart: null};
   const elapsedMs = timestamp - state.gracePeriodStart;
   // A negative duration means that the device clock was set back.
   if (elapsedMs < 0 || elapsedMs > SYSTEM_UI_GRACE_PERIOD_MS)
@@ -85,7 +83,7 @@ export function reduceLockState(state: LockState, event: LockEvent): LockState {
     case 'promptClosed':
       return {
         ...state,
-        isLocked: event.result !== 'success',
+        isLocked: state.isLocked && event.result !== 'success',
         prompt: event.result,
         // Time spent in the prompt does not count toward the grace period.
         gracePeriodStart:
