@@ -2,6 +2,7 @@ import {
   createAccount,
   listAccountSummaries,
 } from '@/features/accounts/data/accountRepository';
+import {createTransfer} from '@/features/accounts/data/transferRepository';
 
 import {buildAccount, TODAY} from './factories';
 
@@ -23,6 +24,11 @@ export async function createBankAndWallet(database) {
     memo: '',
   };
   return {bank, wallet, withdrawal};
+}
+
+export async function seedWithdrawal(database) {
+  const {withdrawal} = await createBankAndWallet(database);
+  return createTransfer(database, withdrawal);
 }
 
 export async function getBalancesByName(database) {

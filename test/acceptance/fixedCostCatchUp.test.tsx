@@ -56,6 +56,17 @@ it('posts the next month on foreground', async () => {
   ]);
 });
 
+it('adds an entry posted on foreground to the month total', async () => {
+  const {services} = await launchAfterTwoMonths();
+
+  services.clock.setNow(new Date('2027-05-31T07:00:00'));
+  await emitLifecycleStates(services, 'background', 'active');
+
+  expect(
+    await screen.findByLabelText('Spent this month: ¥8,000'),
+  ).toBeOnTheScreen();
+});
+
 it('posts nothing when a write fails', async () => {
   const {database} = await launchAfterTwoMonths({hasWriteFailure: true});
 

@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 
 import type {Database} from '@/database/database';
-import {createId} from '@/database/values';
 import {reassignReferences} from '@/database/entryReferences';
+import {createId} from '@/database/values';
 
 import type {PaymentMethod, PaymentMethodInput} from '../domain/paymentMethod';
 

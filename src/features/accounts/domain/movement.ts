@@ -18,3 +18,10 @@ export interface Movement {
   memo: string;
   origin: MovementOrigin;
 }
+
+/** Only a refund raises an account from an expense category. */
+export function isRefund({origin, amount}: Movement): boolean {
+  return (
+    origin.type === 'entry' && origin.category.kind === 'expense' && amount > 0
+  );
+}

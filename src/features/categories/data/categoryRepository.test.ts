@@ -1,6 +1,6 @@
+import {countReferences} from '@/database/entryReferences';
 import {createFixedRule} from '@/features/fixed-costs/data/fixedRuleRepository';
 import {createEntry} from '@/features/ledger/data/entryRepository';
-import {countReferences} from '@/database/entryReferences';
 import {buildFixedRule} from '@test/accountHelpers';
 import {createTestDatabase} from '@test/createTestDatabase';
 import {buildExpense, TODAY} from '@test/factories';

@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
 
 import type {Database} from '@/database/database';
+import {reassignReferences} from '@/database/entryReferences';
 import type {CategoryKind} from '@/database/enums';
 import {createId, toSqlBoolean} from '@/database/values';
-import {reassignReferences} from '@/database/entryReferences';
 
 import type {Category, CategoryInput} from '../domain/category';
 

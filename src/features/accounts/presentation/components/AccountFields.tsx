@@ -12,7 +12,10 @@ import {
   type AccountDraft,
   type AccountFormInput,
 } from '../../domain/accountDraft';
-import type {PaymentMethod} from '../../domain/paymentMethod';
+import {
+  getPaymentMethodAppearance,
+  type PaymentMethod,
+} from '../../domain/paymentMethod';
 import {ControlledSignedAmountField} from './ControlledSignedAmountField';
 import {LinkedMethodsField} from './LinkedMethodsField';
 
@@ -28,9 +31,25 @@ export function AccountFields({
   paymentMethods,
 }: AccountFieldsProps): ReactNode {
   const {t} = useTranslation();
-  const {field: icon} = useController({control, name: 'icon'});
-  const {field: color} = useController({control, name: 'color'});
+  const {field: icon, fieldState: iconState} = useController({
+    control,
+    name: 'icon',
+  });
+  const {field: color, fieldState: colorState} = useController({
+    control,
+    name: 'color',
+  });
   const {field: methodIds} = useController({control, name: 'paymentMethodIds'});
+
+  /** A new account with the initial icon and color takes those of its first payment method. */
+  function linkPaymentMethods(ids: string[]): void {
+    methodIds.onChange(ids);
+    const method = paymentMethods.find(({id}) => id === ids[0]);
+    if (account || !method || iconState.isDirty || colorState.isDirty) return;
+    const appearance = getPaymentMethodAppearance(method);
+    icon.onChange(appearance.icon);
+    color.onChange(appearance.color);
+  }
 
   return (
     <>
@@ -59,7 +78,7 @@ export function AccountFields({
       <LinkedMethodsField
         paymentMethods={paymentMethods}
         value={methodIds.value}
-        onChange={methodIds.onChange}
+        onChange={linkPaymentMethods}
       />
       <ColorField value={color.value} onChange={color.onChange} />
       <IconField

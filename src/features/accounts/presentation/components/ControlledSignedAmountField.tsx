@@ -7,9 +7,8 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Field, TextField} from '@/components/form';
+import {TextField} from '@/components/form';
 import {SegmentedControl} from '@/components/ui';
 import {parseYen} from '@/utils/money';
 
@@ -25,11 +24,12 @@ interface ControlledSignedAmountFieldProps<Values extends FieldValues, Output> {
 /** Text that is not an amount is returned unchanged, for the schema to reject. */
 function applySign(text: string, isNegative: boolean): string {
   const amount = parseYen(text);
-  return isNegative && amount !== null ? String(-Math.abs(amount)) : text;
+  if (amount === null) return text;
+  return String(isNegative ? -Math.abs(amount) : Math.abs(amount));
 }
 
 /**
- * The number pad has no minus key, so the sign is a separate control. The form value is the
+ * The iOS number pad has no minus key, so the sign is a separate control. The form value is the
  * signed text; validate it with `signedAmountTextSchema`.
  */
 export function ControlledSignedAmountField<
@@ -54,9 +54,22 @@ export function ControlledSignedAmountField<
     field.onChange(applySign(nextText, isNextNegative));
   }
 
+  function changeText(nextText: string): void {
+    const hasMinusSign = (parseYen(nextText) ?? 0) < 0;
+    changeAmount(nextText, isNegative || hasMinusSign);
+  }
+
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <View className="flex-row gap-2">
+    <TextField
+      ref={field.ref}
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      icon={JapaneseYen}
+      inputMode="numeric"
+      placeholder={placeholder}
+      defaultValue={text}
+      leading={
         <SegmentedControl
           label={t('accounts.sign')}
           options={[
@@ -66,18 +79,8 @@ export function ControlledSignedAmountField<
           value={isNegative}
           onChange={value => changeAmount(text, value)}
         />
-        <TextField
-          ref={field.ref}
-          label={label}
-          isLabelHidden
-          icon={JapaneseYen}
-          inputMode="numeric"
-          placeholder={placeholder}
-          defaultValue={text}
-          className="flex-1"
-          onChangeText={value => changeAmount(value, isNegative)}
-        />
-      </View>
-    </Field>
+      }
+      onChangeText={changeText}
+    />
   );
 }

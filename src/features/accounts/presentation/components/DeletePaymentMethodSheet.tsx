@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DeleteRecordSheet} from '@/components/form';
+import {countReferences} from '@/database/entryReferences';
 import {getPaymentMethodName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
-import {countReferences} from '@/database/entryReferences';
 
 import {deletePaymentMethod} from '../../data/paymentMethodRepository';
 import type {PaymentMethod} from '../../domain/paymentMethod';

@@ -26,11 +26,12 @@ function DateHeader({date}: {date: IsoDate}): ReactNode {
   const {t} = useTranslation();
   const {formatDateWithWeekday} = useDateFormatter();
   const today = useToday();
-  const prefix =
-    date === today ? t('common.today') + t('common.separator') : '';
+  const dateText = formatDateWithWeekday(date);
   return (
     <SectionHeader
-      title={prefix + formatDateWithWeekday(date)}
+      title={
+        date === today ? t('ledger.todayHeading', {date: dateText}) : dateText
+      }
       trailing={
         date > today && <Badge label={t('accounts.upcoming')} color="primary" />
       }

@@ -5,11 +5,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {EmojiCircle, ListRow, Text} from '@/components/ui';
+import {Badge, EmojiCircle, ListRow, Text} from '@/components/ui';
 import {getCategoryName} from '@/i18n/recordNames';
 import {formatSignedYen, formatYen} from '@/utils/money';
 
-import type {Movement, MovementOrigin} from '../../domain/movement';
+import {
+  isRefund,
+  type Movement,
+  type MovementOrigin,
+} from '../../domain/movement';
 import {MovementIcon} from './MovementIcon';
 
 function describeOrigin({origin, amount}: Movement, t: TFunction): string {
@@ -45,22 +49,32 @@ export function MovementRow({movement, onPress}: MovementRowProps): ReactNode {
   const {t} = useTranslation();
   const {amount, runningBalance, memo, origin} = movement;
   const description = describeOrigin(movement, t);
+  const refundLabel = isRefund(movement) && t('entryKinds.refund');
   const balanceLabel = t('accounts.balanceWithAmount', {
     amount: formatYen(runningBalance),
   });
 
   return (
     <ListRow
-      aria-label={[memo, description, formatSignedYen(amount), balanceLabel]
+      aria-label={[
+        memo,
+        description,
+        refundLabel,
+        formatSignedYen(amount),
+        balanceLabel,
+      ]
         .filter(Boolean)
         .join(', ')}
       title={memo || description}
       subtitle={
-        memo !== '' && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {description}
-          </Text>
-        )
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          {memo !== '' && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {description}
+            </Text>
+          )}
+          {refundLabel && <Badge label={refundLabel} color="primary" />}
+        </View>
       }
       leading={<OriginIcon origin={origin} />}
       trailing={

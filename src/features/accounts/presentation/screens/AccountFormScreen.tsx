@@ -64,6 +64,7 @@ export function AccountFormScreen({
     <QueryScreen query={query} title={title}>
       {paymentOptions => (
         <AccountForm
+          key={accountId}
           title={title}
           accountId={accountId}
           paymentOptions={paymentOptions}

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {createEntry} from '@/features/ledger/data/entryRepository';
-import {createBankAndWallet, getBalancesByName} from '@test/accountHelpers';
+import {
+  createBankAndWallet,
+  getBalancesByName,
+  seedWithdrawal,
+} from '@test/accountHelpers';
 import {buildAccount, buildExpense} from '@test/factories';
 import {
   enterText,
@@ -12,17 +16,11 @@ import {
 import {renderApp} from '@test/renderApp';
 
 import {createAccount} from '../../data/accountRepository';
-import {createTransfer} from '../../data/transferRepository';
 
 async function renderAccounts(seed = createBankAndWallet) {
   const app = await renderApp({seed, settings: {lastTab: 'Settings'}});
   await pressButton('Accounts');
   return app;
-}
-
-async function seedWithdrawal(database) {
-  const {withdrawal} = await createBankAndWallet(database);
-  await createTransfer(database, withdrawal);
 }
 
 async function seedFutureExpense(database) {
@@ -65,6 +63,66 @@ it('takes a negative opening balance without a minus key', async () => {
   expect(await getBalancesByName(database)).toMatchObject({Card: -62_400});
 });
 
+it('gives a new account the icon of its first payment method', async () => {
+  await renderAccounts();
+  await pressButton('Add an account');
+
+  await pressByRole('checkbox', 'Card');
+
+  expect(screen.getByRole('radio', {name: 'Credit card'})).toBeChecked();
+});
+
+it('keeps a chosen icon when a payment method is linked', async () => {
+  await renderAccounts();
+  await pressButton('Add an account');
+  await pressByRole('radio', 'Train');
+
+  await pressByRole('checkbox', 'Card');
+
+  expect(screen.getByRole('radio', {name: 'Train'})).toBeChecked();
+});
+
+it('marks a refund in the movements', async () => {
+  await renderAccounts(async database => {
+    const {wallet} = await createBankAndWallet(database);
+    await createEntry(
+      database,
+      buildExpense({kind: 'refund', accountId: wallet.id, amount: 500}),
+    );
+  });
+
+  await openWallet();
+
+  expect(
+    screen.getByRole('button', {name: 'Food, Refund, +¥500, Balance ¥10,500'}),
+  ).toBeOnTheScreen();
+});
+
+describe('a typed minus sign', () => {
+  async function typeNegativeBalance() {
+    const app = await renderAccounts();
+    await openWallet();
+    await pressButton('Edit account');
+    await enterText('Opening balance', '-500');
+    return app;
+  }
+
+  it('selects Minus', async () => {
+    await typeNegativeBalance();
+
+    expect(screen.getByRole('radio', {name: 'Minus'})).toBeChecked();
+  });
+
+  it('is dropped when Plus is selected', async () => {
+    const {database} = await typeNegativeBalance();
+
+    await pressByRole('radio', 'Plus');
+    await pressButton('Save');
+
+    expect(await getBalancesByName(database)).toMatchObject({Wallet: 500});
+  });
+});
+
 it("shows today's balance beside one with future-dated moves", async () => {
   await renderAccounts(seedFutureExpense);
 
@@ -103,71 +161,6 @@ describe('adjustments', () => {
     await pressButton('Save');
 
     expect(await getBalancesByName(database)).toMatchObject({Wallet: 9_200});
-  });
-});
-
-describe('transfers', () => {
-  it('saves in the swapped direction', async () => {
-    const {database} = await renderAccounts();
-
-    await pressButton('Transfer between accounts');
-    await pressButton('Swap the accounts');
-    await enterText('Amount', '4000');
-    await pressButton('Save');
-
-    expect(await getBalancesByName(database)).toEqual({
-      Bank: 104_000,
-      Wallet: 6_000,
-    });
-  });
-
-  it('pays off a negative balance', async () => {
-    const {database} = await renderAccounts(async seedDatabase => {
-      await createBankAndWallet(seedDatabase);
-      await createAccount(
-        seedDatabase,
-        buildAccount({name: 'Card', openingBalance: -62_400}),
-      );
-    });
-
-    await pressButton('Transfer between accounts');
-    await selectOption('To', 'Card');
-    await pressButton('Pay off ¥62,400');
-    await pressButton('Save');
-
-    expect(await getBalancesByName(database)).toMatchObject({
-      Bank: 37_600,
-      Card: 0,
-    });
-  });
-
-  it('edits a transfer from its movement', async () => {
-    const {database} = await renderAccounts(seedWithdrawal);
-    await openWallet();
-
-    await pressButton(/^From Bank,/);
-    await enterText('Amount', '20000');
-    await pressButton('Save');
-
-    expect(await getBalancesByName(database)).toEqual({
-      Bank: 80_000,
-      Wallet: 30_000,
-    });
-  });
-
-  it('undoes a delete', async () => {
-    await renderAccounts(seedWithdrawal);
-    await openWallet();
-    await pressButton(/^From Bank,/);
-    await pressButton('Delete');
-
-    await pressButton('Undo');
-
-    expect(
-      screen.getByRole('button', {
-        name: 'From Bank, +¥30,000, Balance ¥40,000',
-      }),
-    ).toBeOnTheScreen();
   });
 });
 

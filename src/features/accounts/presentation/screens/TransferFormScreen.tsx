@@ -67,8 +67,9 @@ export function TransferFormScreen({
     <QueryScreen query={query} title={title}>
       {({accounts, transfer}) => (
         <TransferForm
+          key={transfer?.id}
           title={title}
-          transferId={transferId}
+          transferId={transfer?.id}
           accounts={accounts}
           initialDraft={
             transfer

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DeleteRecordSheet} from '@/components/form';
+import {countReferences} from '@/database/entryReferences';
 import {getCategoryName} from '@/i18n/recordNames';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
-import {countReferences} from '@/database/entryReferences';
 
 import {deleteCategory} from '../../data/categoryRepository';
 import type {Category} from '../../domain/category';

@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createEntry} from '@/features/ledger/data/entryRepository';
 import {listEntryValues} from '@test/accountHelpers';
 import {buildExpense} from '@test/factories';
+import {createFakeServices} from '@test/fakes/createFakeServices';
 import {
   enterText,
   pressButton,
@@ -14,8 +15,9 @@ import {renderApp} from '@test/renderApp';
 
 import {listCategories} from '../../data/categoryRepository';
 
-async function renderCategories() {
+async function renderCategories(services) {
   const app = await renderApp({
+    services,
     seed: database => createEntry(database, buildExpense({categoryId: 'food'})),
     settings: {lastTab: 'Settings'},
   });
@@ -86,4 +88,30 @@ it('moves the entries to the chosen category', async () => {
   await pressButton('Move and delete');
 
   expect(await listEntryValues(database, 'categoryId')).toEqual(['other']);
+});
+
+describe('while the entries are being moved', () => {
+  beforeEach(async () => {
+    const services = createFakeServices();
+    const connection = await services.sqlEngine.openConnection();
+    services.sqlEngine.openConnection = async () => ({
+      execute: (sql, parameters) =>
+        sql.startsWith('update "entries"')
+          ? new Promise(() => {})
+          : connection.execute(sql, parameters),
+    });
+    await renderCategories(services);
+    await pressButton(/^Food/);
+    await pressButton('Delete');
+    await selectOption('Move to', 'Other');
+    await pressButton('Move and delete');
+  });
+
+  it('shows the button as busy', () => {
+    expect(screen.getByRole('button', {name: 'Move and delete'})).toBeBusy();
+  });
+
+  it('disables closing the sheet', () => {
+    expect(screen.getByRole('button', {name: 'Close'})).toBeDisabled();
+  });
 });

@@ -66,7 +66,12 @@ export function CategoryFormScreen({
   return (
     <QueryScreen query={query} title={title}>
       {categories => (
-        <CategoryForm title={title} categories={categories} {...params} />
+        <CategoryForm
+          key={params.categoryId}
+          title={title}
+          categories={categories}
+          {...params}
+        />
       )}
     </QueryScreen>
   );

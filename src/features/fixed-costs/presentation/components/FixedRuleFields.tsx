@@ -1,7 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {
   ControlledAmountField,
@@ -85,22 +84,18 @@ export function FixedRuleFields({
         label={t('common.name')}
         placeholder={t(`fixedCosts.namePlaceholder.${kind.value}`)}
       />
-      <View className="flex-row gap-2">
-        <ControlledAmountField
-          control={control}
-          name="amount"
-          label={t('common.amount')}
-          className="w-[43%]"
-        />
-        <CategoryField
-          entryOptions={entryOptions}
-          kind={getCategoryKind(kind.value)}
-          value={category.value}
-          error={categoryState.error?.message}
-          className="flex-1"
-          onChange={category.onChange}
-        />
-      </View>
+      <ControlledAmountField
+        control={control}
+        name="amount"
+        label={t('common.amount')}
+      />
+      <CategoryField
+        entryOptions={entryOptions}
+        kind={getCategoryKind(kind.value)}
+        value={category.value}
+        error={categoryState.error?.message}
+        onChange={category.onChange}
+      />
       {children}
       <PaymentFields
         entryOptions={entryOptions}

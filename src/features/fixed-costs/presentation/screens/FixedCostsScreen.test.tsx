@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildFixedRule, listEntryValues} from '@test/accountHelpers';
 import {TODAY} from '@test/factories';
 import {
+  emitLifecycleStates,
   enterText,
   pressButton,
   pressByRole,
@@ -20,10 +21,11 @@ async function renderFixedCosts(seed) {
 }
 
 async function openSavedRent() {
-  await renderFixedCosts(database =>
+  const app = await renderFixedCosts(database =>
     createFixedRule(database, buildFixedRule(), TODAY),
   );
   await pressButton(/^Rent/);
+  return app;
 }
 
 async function fillNewRent() {
@@ -47,6 +49,17 @@ it('says what saving posts, and the next date', async () => {
     screen.getByText('Saving adds 2 entries, Nov 27, 2026 – Dec 27, 2026'),
   ).toBeOnTheScreen();
   expect(screen.getByText('The next one is on Jan 27')).toBeOnTheScreen();
+});
+
+it('does not announce an entry that was posted while the form was open', async () => {
+  const {services} = await openSavedRent();
+
+  services.clock.setNow(new Date('2027-02-10T07:00:00'));
+  await emitLifecycleStates(services, 'background', 'active');
+
+  expect(
+    await screen.findByText('Saving adds no entries now'),
+  ).toBeOnTheScreen();
 });
 
 it('says what a saved rule posted', async () => {

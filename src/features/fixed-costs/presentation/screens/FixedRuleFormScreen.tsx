@@ -22,8 +22,10 @@ function FixedRuleForm({
   rules,
   entryOptions,
 }: FixedRuleFormProps): ReactNode {
-  // Read once, because the screen is still closing after the rule is deleted.
-  const [rule] = useState(rules.find(({id}) => id === ruleId) ?? null);
+  const savedRule = rules.find(({id}) => id === ruleId) ?? null;
+  const [initialRule] = useState(savedRule);
+  // The screen is still closing after the rule is deleted.
+  const rule = savedRule ?? initialRule;
   const {control, submitForm, confirmDelete} = useFixedRuleForm(
     rule,
     entryOptions,
@@ -52,7 +54,12 @@ export function FixedRuleFormScreen({
   return (
     <QueryScreen query={query} title={title}>
       {fixedCosts => (
-        <FixedRuleForm title={title} ruleId={ruleId} {...fixedCosts} />
+        <FixedRuleForm
+          key={ruleId}
+          title={title}
+          ruleId={ruleId}
+          {...fixedCosts}
+        />
       )}
     </QueryScreen>
   );
