@@ -43,12 +43,18 @@ test('first entries', async ({page, t, captureScreen}) => {
   await getButton(page, t('monthSwitcher.previousMonth')).click();
   await captureScreen('ledger-empty-month');
 
-  await pressButtons(page, [t('ledger.add'), t('common.save')]);
+  await pressButtons(page, [
+    t('ledger.backToThisMonth'),
+    t('ledger.add'),
+    t('common.save'),
+  ]);
   await page.getByText(t('validation.categoryRequired')).waitFor();
   await captureScreen('ledger-form-errors');
 
   await pressButtons(page, '999999999');
-  await getRadio(page, t('defaultCategories.taxAndInsurance')).click();
+  await page
+    .getByRole('combobox', {name: t('fields.category')})
+    .selectOption({label: t('defaultCategories.taxAndInsurance')});
   await page.getByRole('textbox', {name: t('common.note')}).fill(LONG_NAME);
   await captureScreen('ledger-form-note');
 
@@ -59,7 +65,8 @@ test('first entries', async ({page, t, captureScreen}) => {
   await captureScreen('ledger-form-income');
 
   await getButton(page, t('common.save')).click();
-  await page.getByRole('alert').click();
+  await getButton(page, t('ledger.add')).waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen('ledger-largest-amounts');
 
   await getButton(page, t('ledger.shortcuts.calendar')).click();
@@ -114,6 +121,9 @@ test('presets', async ({page, t, captureScreen}) => {
   await pressButtons(page, [...'980', t('entryForm.keys.+'), ...'220']);
   await getRadio(page, t('defaultCategories.food')).click();
   await captureScreen('ledger-form');
+  await expect(
+    page.getByRole('textbox', {name: t('common.note')}),
+  ).toBeInViewport({ratio: 1});
 
   await getButton(page, t('presets.saveAs')).click();
   await captureScreen('ledger-save-preset');
@@ -121,8 +131,10 @@ test('presets', async ({page, t, captureScreen}) => {
   await page.getByRole('textbox', {name: t('common.name')}).fill(LONG_NAME);
   await getButton(page.getByRole('dialog'), t('common.save')).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('alert')).toBeHidden();
   await getButton(page, t('common.save')).click();
-  await page.getByRole('alert').click();
+  await getButton(page, t('ledger.add')).waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
   await getButton(page, t('ledger.add')).click(LONG_PRESS);
   await getButton(page, t('presets.manage')).waitFor();
   await captureScreen('ledger-quick-add');
@@ -142,7 +154,7 @@ test('form on a medium screen', async ({page, t, captureScreen}) => {
   await page.getByRole('switch', {name: t('entryKinds.refund')}).click();
   await page
     .getByRole('combobox', {name: t('fields.category')})
-    .selectOption({label: t('defaultCategories.education')});
+    .selectOption({label: t('defaultCategories.taxAndInsurance')});
   await page
     .getByRole('combobox', {name: t('fields.paymentMethod')})
     .selectOption({label: t('defaultPaymentMethods.eMoney')});

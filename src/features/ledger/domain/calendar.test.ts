@@ -1,4 +1,8 @@
-import {formatCompactAmount, listCalendarWeeks} from './calendar';
+import {
+  formatCompactAmount,
+  formatDayNumber,
+  listCalendarWeeks,
+} from './calendar';
 
 it.each([
   ['2026-02-01', '2026-02-28', '2026-02-01', '2026-02-28'],
@@ -22,4 +26,11 @@ it.each([
   [999_999_999, 'ja', '10億'],
 ])('formats %d compactly in %s', (amount, language, expected) => {
   expect(formatCompactAmount(amount, language)).toBe(expected);
+});
+
+it.each([
+  ['2027-02-01', '2027-02-28', '1'],
+  ['2027-01-25', '2027-02-24', '2/1'],
+])('labels February 1 in the range %s to %s as %s', (start, end, expected) => {
+  expect(formatDayNumber('2027-02-01', {start, end})).toBe(expected);
 });

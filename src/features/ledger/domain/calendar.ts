@@ -1,3 +1,4 @@
+import {abbreviateNumber} from '@/utils/abbreviateNumber';
 import {
   addDaysToDate,
   countDaysBetween,
@@ -29,13 +30,24 @@ export function listCalendarWeeks(range: DateRange): IsoDate[][] {
   );
 }
 
-/** `348000` becomes `348k`, or `34.8万` in Japanese. Hermes has no compact notation on iOS. */
+/** `today` when `range` contains it, otherwise the first day of `range`. */
+export function getDefaultDate(range: DateRange, today: IsoDate): IsoDate {
+  return range.start <= today && today <= range.end ? today : range.start;
+}
+
+/** The day of the month, or `2/1` where `range` crosses into another calendar month. */
+export function formatDayNumber(date: IsoDate, range: DateRange): string {
+  const localDate = toLocalNoon(date);
+  const day = localDate.getDate();
+  return day === 1 && date !== range.start
+    ? `${localDate.getMonth() + 1}/1`
+    : String(day);
+}
+
+/** `348200` becomes `348k`, or `34.8万` in Japanese. */
 export function formatCompactAmount(amount: number, language: string): string {
   if (amount < 0) return `−${formatCompactAmount(-amount, language)}`;
   if (amount <= MAX_EXACT_AMOUNT) return formatInteger(amount);
   const rounded = Number(amount.toPrecision(SIGNIFICANT_DIGIT_COUNT));
-  if (language === 'ja') {
-    return rounded < 1e8 ? `${rounded / 1e4}万` : `${rounded / 1e8}億`;
-  }
-  return rounded < 1e6 ? `${rounded / 1e3}k` : `${rounded / 1e6}M`;
+  return abbreviateNumber(rounded, language);
 }

@@ -1,16 +1,18 @@
 import * as z from 'zod';
 
+import type {CategoryKind} from '@/database/enums';
 import type {IsoDate} from '@/utils/dates';
 
 import {evaluateExpression} from './calculator';
 import {
   createEntrySchema,
+  getCategoryKind,
   getClassification,
   type ClassificationDraft,
   type EntryDraft,
   type EntryInput,
 } from './entry';
-import type {Payment} from './entryOptions';
+import {selectPayment, type EntryOptions, type Payment} from './entryOptions';
 import type {PresetFormValues, PresetInput} from './preset';
 
 export interface EntryFormValues extends Omit<EntryDraft, 'amount'> {
@@ -27,6 +29,33 @@ export function createEntryFormSchema(
       amount: evaluateExpression(values.amount),
     }))
     .pipe(createEntrySchema(today));
+}
+
+export type DefaultPayments = Record<CategoryKind, Payment>;
+
+/** Income defaults to a bank transfer, because the last method is often a credit card. */
+export function getDefaultPayments(
+  entryOptions: EntryOptions,
+  lastPaymentMethodId: string | null,
+): DefaultPayments {
+  const bankTransfer = entryOptions.paymentMethods.find(
+    ({defaultKey}) => defaultKey === 'bankTransfer',
+  );
+  return {
+    expense: selectPayment(entryOptions, lastPaymentMethodId),
+    income: selectPayment(entryOptions, bankTransfer?.id ?? null),
+  };
+}
+
+export function hasDefaultPayment(
+  values: EntryFormValues,
+  defaultPayments: DefaultPayments,
+): boolean {
+  const payment = defaultPayments[getCategoryKind(values.kind)];
+  return (
+    values.paymentMethodId === payment.paymentMethodId &&
+    values.accountId === payment.accountId
+  );
 }
 
 /** The initial values that the entry form and the preset form share. */

@@ -34,6 +34,7 @@ it.each([
   [{kind: 'refund'}, ['refund']],
   [{kind: 'businessIncome', purpose: null}, ['business']],
   [{purpose: 'business', fixedMonth: '2027-01'}, ['business', 'fixed']],
+  [{kind: 'income', purpose: null, fixedMonth: '2027-01'}, ['recurring']],
 ])('gives an entry with %j the badges %j', (overrides, expected) => {
   expect(getLabels(overrides).badges).toEqual(expected);
 });

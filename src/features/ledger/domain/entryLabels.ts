@@ -3,10 +3,10 @@ import type {TFunction} from 'i18next';
 import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 import {formatSignedYen, formatYen} from '@/utils/money';
 
-import type {Entry} from './entry';
+import {getCategoryKind, type Entry} from './entry';
 import type {ListedEntry} from './entryList';
 
-export type EntryBadge = 'refund' | 'business' | 'fixed';
+export type EntryBadge = 'refund' | 'business' | 'fixed' | 'recurring';
 
 interface EntryLabels {
   title: string;
@@ -30,7 +30,9 @@ function listBadges({kind, purpose, fixedMonth}: ListedEntry): EntryBadge[] {
   if (kind === 'refund') badges.push('refund');
   if (kind === 'businessIncome' || purpose === 'business')
     badges.push('business');
-  if (fixedMonth !== null) badges.push('fixed');
+  if (fixedMonth !== null) {
+    badges.push(getCategoryKind(kind) === 'income' ? 'recurring' : 'fixed');
+  }
   return badges;
 }
 

@@ -36,12 +36,13 @@ export function toPresetFormValues(preset: PresetInput): PresetFormValues {
   };
 }
 
-/** Returns null when `preset` has no amount. */
+/** Returns null when `preset` has no amount. Its name stands in for an empty note. */
 export function buildPresetEntry(
   preset: PresetInput,
   date: IsoDate,
 ): EntryInput | null {
-  const {amount, note} = preset;
+  const {amount} = preset;
   if (amount === null) return null;
+  const note = preset.note || preset.name;
   return {...getClassification(preset), date, amount, note, receiptId: null};
 }

@@ -19,6 +19,7 @@ function DayAmount({text, color}: {text: string; color: TextColor}): ReactNode {
 }
 
 interface CalendarDayProps extends DayTotals {
+  dayNumber: string;
   dayNumberColor: TextColor;
   isSelected: boolean;
   onPress(): void;
@@ -28,6 +29,7 @@ export function CalendarDay({
   date,
   spending,
   income,
+  dayNumber,
   dayNumberColor,
   isSelected,
   onPress,
@@ -56,7 +58,7 @@ export function CalendarDay({
         <Text
           variant="label"
           color={isSelected ? 'on-primary' : dayNumberColor}>
-          {Number(date.slice(8))}
+          {dayNumber}
         </Text>
       </View>
       {spending !== 0 && (

@@ -6,7 +6,7 @@ import {Card, Text, type TextColor} from '@/components/ui';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
 import type {DateRange, IsoDate} from '@/utils/dates';
 
-import {listCalendarWeeks} from '../../domain/calendar';
+import {formatDayNumber, listCalendarWeeks} from '../../domain/calendar';
 import type {DayTotals} from '../../domain/entryTotals';
 import {CalendarDay} from './CalendarDay';
 
@@ -45,6 +45,7 @@ export function CalendarGrid({
       <CalendarDay
         key={date}
         {...(totalsByDate.get(date) ?? {date, spending: 0, income: 0})}
+        dayNumber={formatDayNumber(date, range)}
         dayNumberColor={getWeekdayColor(weekdayIndex)}
         isSelected={date === selectedDate}
         onPress={() => onSelectDate(date)}

@@ -1,35 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {SummaryCard, Text, type TextColor} from '@/components/ui';
+import {LabeledValue, SummaryCard} from '@/components/ui';
 import {sumBy} from '@/utils/collections';
 import {formatSignedYen, formatYen} from '@/utils/money';
 
 import type {DayTotals} from '../../domain/entryTotals';
-
-interface LabeledAmountProps {
-  label: string;
-  text: string;
-  color?: TextColor;
-}
-
-function LabeledAmount({
-  label,
-  text,
-  color = 'on-inverse',
-}: LabeledAmountProps): ReactNode {
-  return (
-    <View accessible>
-      <Text variant="caption" color="on-inverse-muted">
-        {label}
-      </Text>
-      <Text variant="bodyStrong" color={color}>
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export function CalendarTotals({
   dayTotals,
@@ -42,15 +18,21 @@ export function CalendarTotals({
 
   return (
     <SummaryCard className="mb-3 flex-row flex-wrap justify-between gap-2">
-      <LabeledAmount label={t('ledger.spent')} text={formatYen(spending)} />
-      <LabeledAmount
+      <LabeledValue
+        isInverse
+        label={t('ledger.spent')}
+        value={formatYen(spending)}
+      />
+      <LabeledValue
+        isInverse
         label={t('entryKinds.income')}
-        text={formatSignedYen(income)}
+        value={formatSignedYen(income)}
         color="on-inverse-income"
       />
-      <LabeledAmount
+      <LabeledValue
+        isInverse
         label={t('calendar.balance')}
-        text={formatSignedYen(income - spending)}
+        value={formatSignedYen(income - spending)}
       />
     </SummaryCard>
   );

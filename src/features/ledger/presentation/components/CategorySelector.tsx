@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -7,35 +7,32 @@ import {Touchable} from '@/components/ui';
 import type {Category} from '@/features/categories/domain/category';
 import {getCategoryName} from '@/i18n/recordNames';
 
-import {CategoryTile} from './CategoryTile';
+import {CategoryTile, type CategoryTileProps} from './CategoryTile';
 
 const COLUMN_COUNT = 5;
+const COLUMN_STYLE = {width: `${100 / COLUMN_COUNT}%`} as const;
 
-/** Leaves part of a tile visible at the edge, which shows that the row scrolls. */
-const ROW_TILE_WIDTH = 60;
+/** The row scrolls the selected tile to this distance from its left edge, in points. */
+const SELECTED_TILE_INSET = 130;
 
-interface CategoryOptionsProps {
+function CategoryOption({
+  onPress,
+  ...tileProps
+}: CategoryTileProps & {onPress(): void}): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={tileProps.isSelected}
+      onPress={onPress}>
+      <CategoryTile {...tileProps} />
+    </Touchable>
+  );
+}
+
+interface CategoryChoiceProps {
   categories: Category[];
   value: string | null;
   onChange(categoryId: string): void;
-}
-
-function CategoryOptions({
-  categories,
-  value,
-  onChange,
-  tileWidth,
-}: CategoryOptionsProps & {tileWidth: number | `${number}%`}): ReactNode {
-  return categories.map(category => (
-    <Touchable
-      key={category.id}
-      role="radio"
-      aria-checked={category.id === value}
-      style={{width: tileWidth}}
-      onPress={() => onChange(category.id)}>
-      <CategoryTile category={category} isSelected={category.id === value} />
-    </Touchable>
-  ));
 }
 
 /** Opens the full list. It shows `shownCategory`, a selection that has no tile of its own. */
@@ -43,7 +40,7 @@ function MoreTile({
   categories,
   shownCategory,
   ...pickerProps
-}: CategoryOptionsProps & {shownCategory?: Category}): ReactNode {
+}: CategoryChoiceProps & {shownCategory?: Category}): ReactNode {
   const {t} = useTranslation();
   const options = categories.map(category => ({
     value: category.id,
@@ -57,23 +54,28 @@ function MoreTile({
       <CategoryTile
         category={shownCategory}
         isSelected={shownCategory !== undefined}
+        maxLineCount={2}
       />
     </OptionPicker>
   );
 }
 
-function CategoryRow(props: CategoryOptionsProps): ReactNode {
+/** Each tile is as wide as its name. */
+function CategoryRow(props: CategoryChoiceProps): ReactNode {
+  const {categories, value, onChange} = props;
   const scrollRef = useRef<ScrollView>(null);
-  const selectedIndex = props.categories.findIndex(
-    ({id}) => id === props.value,
-  );
+  const [tileOffsets, setTileOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = value === null ? 0 : (tileOffsets[value] ?? 0);
 
-  function revealSelection(isAnimated: boolean): void {
-    const x = Math.max(selectedIndex - 2, 0) * ROW_TILE_WIDTH;
-    scrollRef.current?.scrollTo({x, animated: isAnimated});
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedOffset - SELECTED_TILE_INSET, 0),
+    });
+  }, [selectedOffset]);
+
+  function setTileOffset(categoryId: string, offset: number): void {
+    setTileOffsets(offsets => ({...offsets, [categoryId]: offset}));
   }
-  const handleSelectionChange = useEffectEvent(() => revealSelection(true));
-  useEffect(() => handleSelectionChange(), [selectedIndex]);
 
   return (
     <View className="flex-row">
@@ -83,38 +85,55 @@ function CategoryRow(props: CategoryOptionsProps): ReactNode {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         className="-ml-5"
-        contentContainerClassName="pl-5"
-        onContentSizeChange={() => revealSelection(false)}>
-        <CategoryOptions {...props} tileWidth={ROW_TILE_WIDTH} />
+        contentContainerClassName="pl-5 pr-1">
+        {categories.map(category => (
+          <View
+            key={category.id}
+            className="min-w-14 max-w-40"
+            onLayout={event =>
+              setTileOffset(category.id, event.nativeEvent.layout.x)
+            }>
+            <CategoryOption
+              category={category}
+              isSelected={category.id === value}
+              maxLineCount={1}
+              onPress={() => onChange(category.id)}
+            />
+          </View>
+        ))}
       </ScrollView>
-      <View className="-mr-0.5 w-[50px] pl-1">
+      <View className="-mr-0.5 border-l border-border pl-1.5">
         <MoreTile {...props} />
       </View>
     </View>
   );
 }
 
-interface CategorySelectorProps extends CategoryOptionsProps {
+interface CategorySelectorProps extends CategoryChoiceProps {
   rowCount: number;
 }
 
 function CategoryGrid({rowCount, ...props}: CategorySelectorProps): ReactNode {
-  const {categories, value} = props;
+  const {categories, value, onChange} = props;
   const cellCount = rowCount * COLUMN_COUNT;
   const visibleCount =
     categories.length > cellCount ? cellCount - 1 : cellCount;
   const hiddenCategories = categories.slice(visibleCount);
-  const tileWidth = `${100 / COLUMN_COUNT}%` as const;
 
   return (
-    <View className="flex-row flex-wrap gap-y-0.5">
-      <CategoryOptions
-        {...props}
-        categories={categories.slice(0, visibleCount)}
-        tileWidth={tileWidth}
-      />
+    <View className="-mx-0.5 flex-row flex-wrap gap-y-0.5">
+      {categories.slice(0, visibleCount).map(category => (
+        <View key={category.id} style={COLUMN_STYLE}>
+          <CategoryOption
+            category={category}
+            isSelected={category.id === value}
+            maxLineCount={2}
+            onPress={() => onChange(category.id)}
+          />
+        </View>
+      ))}
       {hiddenCategories.length > 0 && (
-        <View style={{width: tileWidth}}>
+        <View style={COLUMN_STYLE}>
           <MoreTile
             {...props}
             shownCategory={hiddenCategories.find(({id}) => id === value)}
@@ -130,8 +149,7 @@ export function CategorySelector({
   rowCount,
   ...props
 }: CategorySelectorProps): ReactNode {
-  const isScrolling = rowCount === 1 && props.categories.length > COLUMN_COUNT;
-  return isScrolling ? (
+  return rowCount === 1 ? (
     <CategoryRow {...props} />
   ) : (
     <CategoryGrid rowCount={rowCount} {...props} />

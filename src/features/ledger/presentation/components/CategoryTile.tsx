@@ -7,15 +7,17 @@ import {EmojiCircle, Icon, Text} from '@/components/ui';
 import type {Category} from '@/features/categories/domain/category';
 import {getCategoryName} from '@/i18n/recordNames';
 
-interface CategoryTileProps {
+export interface CategoryTileProps {
   /** Without it, the tile reads "More". */
   category: Category | undefined;
   isSelected: boolean;
+  maxLineCount: number;
 }
 
 export function CategoryTile({
   category,
   isSelected,
+  maxLineCount,
 }: CategoryTileProps): ReactNode {
   const {t} = useTranslation();
   const stateClass = isSelected
@@ -34,9 +36,8 @@ export function CategoryTile({
       )}
       <Text
         variant="micro"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.8}>
+        numberOfLines={maxLineCount}
+        className={maxLineCount === 1 ? 'px-0.5' : 'text-center'}>
         {category
           ? getCategoryName(category, t)
           : t('entryForm.moreCategories')}

@@ -3,9 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Button, Chip, ChipRow, Screen, ScreenHeader} from '@/components/ui';
+import {Chip, ChipRow, Screen, ScreenHeader} from '@/components/ui';
 
 import type {Preset} from '../../domain/preset';
 import {useEntryForm} from '../hooks/useEntryForm';
@@ -14,27 +13,17 @@ import type {EntryFormData} from '../hooks/useEntryFormData';
 import {useEntryFormLayout} from '../hooks/useEntryFormLayout';
 import {AmountCard} from './AmountCard';
 import {EntryFields} from './EntryFields';
-import {Keypad} from './Keypad';
+import {KeypadPanel} from './KeypadPanel';
 import {KindControl} from './KindControl';
 import {PresetChips} from './PresetChips';
 import {SavePresetChip} from './SavePresetChip';
 
-interface EntryFormProps extends EntryFormData {
-  entryId: string | undefined;
-}
-
-export function EntryForm({
-  entryId,
-  entryOptions,
-  presets,
-  defaultValues,
-}: EntryFormProps): ReactNode {
+export function EntryForm(data: EntryFormData): ReactNode {
+  const {entryId, entryOptions, presets} = data;
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
-  const {categoryRowCount, isShortScreen, isNoteFocused, setIsNoteFocused} =
+  const {categoryRowCount, isKeypadCompact, isNoteFocused, setIsNoteFocused} =
     useEntryFormLayout();
-  const {form, kind, selectKind, selectPreset, pressKey} =
-    useEntryForm(defaultValues);
+  const {form, kind, selectKind, selectPreset, pressKey} = useEntryForm(data);
   const {saveEntry, duplicateEntry, deleteEntry} = useEntryFormActions(
     form,
     entryId,
@@ -94,17 +83,12 @@ export function EntryForm({
         isNoteFocused={isNoteFocused}
         onNoteFocusChange={setIsNoteFocused}
       />
-      {/* The panel's color extends behind the home indicator. */}
-      <View
-        className="border-t border-border bg-surface"
-        style={{marginBottom: -insets.bottom, paddingBottom: insets.bottom}}>
-        <View className="gap-1.5 px-5 py-1.5">
-          {!isNoteFocused && (
-            <Keypad isCompact={isShortScreen} onPressKey={pressKey} />
-          )}
-          <Button label={t('common.save')} onPress={saveEntry} />
-        </View>
-      </View>
+      <KeypadPanel
+        isCompact={isKeypadCompact}
+        isKeypadVisible={!isNoteFocused}
+        onPressKey={pressKey}
+        onSave={saveEntry}
+      />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {useDeleteEntryWithUndo} from '../hooks/useEntryActions';
 import type {EntryListQuery} from '../hooks/useEntryList';
 import {DayHeader} from './DayHeader';
 import {EntryRow} from './EntryRow';
+import {ListItemsContext, SlidingCell} from './SlidingCell';
 
 /** Anchoring to the first visible row would push a new entry above the viewport. */
 const NO_SCROLL_ANCHORING = {disabled: true};
@@ -66,25 +67,30 @@ export function EntryList({
     [deleteEntry, openEntry],
   );
 
+  const items = query.isError ? [] : (query.data ?? []);
+
   return (
-    <FlashList
-      ref={listRef}
-      data={query.isError ? [] : (query.data ?? [])}
-      renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={
-        <QueryContent query={query} className="mt-3.5">
-          {() => emptyState}
-        </QueryContent>
-      }
-      onEndReached={query.loadNextPage}
-      onEndReachedThreshold={1.5}
-      keyboardDismissMode="on-drag"
-      {...SCREEN_SCROLL_PROPS}
-    />
+    <ListItemsContext value={items}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        CellRendererComponent={SlidingCell}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={
+          <QueryContent query={query} className="mt-3.5">
+            {() => emptyState}
+          </QueryContent>
+        }
+        onEndReached={query.loadNextPage}
+        onEndReachedThreshold={1.5}
+        keyboardDismissMode="on-drag"
+        {...SCREEN_SCROLL_PROPS}
+      />
+    </ListItemsContext>
   );
 }

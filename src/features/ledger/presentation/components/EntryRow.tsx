@@ -22,6 +22,7 @@ const BADGE_COLORS: Record<EntryBadge, BadgeColor> = {
   refund: 'primary',
   business: 'business',
   fixed: 'muted',
+  recurring: 'muted',
 };
 
 interface EntryRowProps {

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SelectField} from '@/components/form';
+import {Field, SelectField} from '@/components/form';
 import {SegmentedControl} from '@/components/ui';
 
 import type {EntryFilter} from '../../domain/entryFilter';
@@ -27,19 +27,23 @@ export function FilterFields({
   const allOption = {value: undefined, label: t('common.all')};
 
   return (
-    <View className="gap-2.5">
-      <SegmentedControl
-        label={t('fields.kind')}
-        options={[allOption, ...options.kind]}
-        value={filter.kind}
-        onChange={kind => onChange({kind})}
-      />
-      <SegmentedControl
-        label={t('fields.purpose')}
-        options={[allOption, ...options.purpose]}
-        value={filter.purpose}
-        onChange={purpose => onChange({purpose})}
-      />
+    <View className="gap-2">
+      <Field label={t('fields.kind')}>
+        <SegmentedControl
+          label={t('fields.kind')}
+          options={[allOption, ...options.kind]}
+          value={filter.kind}
+          onChange={kind => onChange({kind})}
+        />
+      </Field>
+      <Field label={t('fields.purpose')}>
+        <SegmentedControl
+          label={t('fields.purpose')}
+          options={[allOption, ...options.purpose]}
+          value={filter.purpose}
+          onChange={purpose => onChange({purpose})}
+        />
+      </Field>
       <View className="flex-row gap-2">
         <SelectField
           label={t('fields.category')}

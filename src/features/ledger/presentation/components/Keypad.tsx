@@ -59,7 +59,8 @@ function KeyButton({calculatorKey, onPressKey}: KeyButtonProps): ReactNode {
   );
 }
 
-interface KeypadProps {
+export interface KeypadProps {
+  /** Lower keys, in a row with the Save button. */
   isCompact: boolean;
   onPressKey(key: CalculatorKey): void;
 }
@@ -69,7 +70,7 @@ export const Keypad = memo(function Keypad({
   onPressKey,
 }: KeypadProps): ReactNode {
   return (
-    <View className={isCompact ? 'gap-1' : 'gap-1.5'}>
+    <View className={isCompact ? 'flex-1 gap-1' : 'gap-1.5'}>
       {KEY_ROWS.map((keys, rowIndex) => (
         <View
           key={rowIndex}

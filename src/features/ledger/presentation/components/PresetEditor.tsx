@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,10 +5,11 @@ import {View} from 'react-native';
 import {
   ControlledTextField,
   Field,
+  FormScreen,
   SwitchRow,
   useUnsavedChangesGuard,
 } from '@/components/form';
-import {Button, Card, IconButton, Screen, ScreenHeader} from '@/components/ui';
+import {Card} from '@/components/ui';
 import {useSetting} from '@/providers/SettingsProvider';
 
 import {changeKind} from '../../domain/entry';
@@ -62,64 +62,48 @@ export function PresetEditor({
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader variant="close" title={title}>
-          {preset && (
-            <IconButton
-              icon={Trash}
-              label={t('common.delete')}
-              onPress={deletePreset}
-            />
-          )}
-        </ScreenHeader>
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          onPress={() => savePreset(closeScreen)}
+    <FormScreen
+      title={title}
+      onSave={() => savePreset(closeScreen)}
+      onDelete={preset && deletePreset}>
+      <KindControl
+        value={values.kind}
+        onChange={kind => changeValues(changeKind(values, kind))}
+      />
+      <PresetBasicFields control={form.control} entryOptions={entryOptions} />
+      <View className="flex-row gap-2">
+        <PaymentFields
+          entryOptions={entryOptions}
+          value={values}
+          className="flex-1"
+          onChange={changeValues}
         />
-      }>
-      <View className="gap-4">
-        <KindControl
-          value={values.kind}
-          onChange={kind => changeValues(changeKind(values, kind))}
-        />
-        <PresetBasicFields control={form.control} entryOptions={entryOptions} />
-        <View className="flex-row gap-2">
-          <PaymentFields
-            entryOptions={entryOptions}
-            value={values}
-            className="flex-1"
-            onChange={changeValues}
-          />
-        </View>
-        <ControlledTextField
-          control={form.control}
-          name="note"
-          label={t('common.note')}
-          returnKeyType="done"
-        />
-        {values.purpose !== null && (
-          <>
-            <Field label={t('fields.purpose')}>
-              <PurposeControl
-                value={values.purpose}
-                onChange={purpose => changeValues({purpose})}
-              />
-            </Field>
-            <Card>
-              <SwitchRow
-                label={t('entryKinds.refund')}
-                value={values.kind === 'refund'}
-                onChange={isRefund =>
-                  changeValues({kind: isRefund ? 'refund' : 'expense'})
-                }
-              />
-            </Card>
-          </>
-        )}
       </View>
-    </Screen>
+      <ControlledTextField
+        control={form.control}
+        name="note"
+        label={t('common.note')}
+        returnKeyType="done"
+      />
+      {values.purpose !== null && (
+        <>
+          <Field label={t('fields.purpose')}>
+            <PurposeControl
+              value={values.purpose}
+              onChange={purpose => changeValues({purpose})}
+            />
+          </Field>
+          <Card>
+            <SwitchRow
+              label={t('entryKinds.refund')}
+              value={values.kind === 'refund'}
+              onChange={isRefund =>
+                changeValues({kind: isRefund ? 'refund' : 'expense'})
+              }
+            />
+          </Card>
+        </>
+      )}
+    </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {FieldError} from '@/components/form';
 import {Button, Chip, Sheet} from '@/components/ui';
+import {useShowToast} from '@/providers/OverlayProvider';
 
 import {buildPresetValues, type EntryFormValues} from '../../domain/entryForm';
 import type {EntryOptions} from '../../domain/entryOptions';
@@ -23,8 +24,14 @@ function SavePresetSheet({
   onClose,
 }: SavePresetSheetProps): ReactNode {
   const {t} = useTranslation();
+  const showToast = useShowToast();
   const {form, savePreset} = usePresetForm(defaultValues);
   const {isDirty, errors} = form.formState;
+
+  function closeWithToast(): void {
+    onClose();
+    showToast({message: t('presets.saved', {name: form.getValues('name')})});
+  }
 
   return (
     <Sheet
@@ -33,7 +40,10 @@ function SavePresetSheet({
       onClose={onClose}>
       <PresetBasicFields control={form.control} entryOptions={entryOptions} />
       <FieldError error={errors.note?.message} />
-      <Button label={t('common.save')} onPress={() => savePreset(onClose)} />
+      <Button
+        label={t('common.save')}
+        onPress={() => savePreset(closeWithToast)}
+      />
     </Sheet>
   );
 }

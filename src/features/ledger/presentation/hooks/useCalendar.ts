@@ -3,16 +3,16 @@ import {useState} from 'react';
 
 import {useToday} from '@/providers/TodayProvider';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
-import {useCurrentMonth, useMonthRange} from '@/providers/useLedgerMonth';
+import {useMonthRange} from '@/providers/useLedgerMonth';
 import type {DateRange, IsoDate, IsoMonth} from '@/utils/dates';
 
 import {listDayTotals} from '../../data/entryTotalsRepository';
+import {getDefaultDate} from '../../domain/calendar';
 import type {DayTotals} from '../../domain/entryTotals';
 
 interface CalendarState {
   month: IsoMonth;
   range: DateRange;
-  /** Until the user selects a day: today, or the first day of another month. */
   selectedDate: IsoDate;
   dayTotalsQuery: UseQueryResult<DayTotals[]>;
   selectMonth(month: IsoMonth): void;
@@ -21,14 +21,10 @@ interface CalendarState {
 
 export function useCalendar(initialMonth: IsoMonth): CalendarState {
   const today = useToday();
-  const currentMonth = useCurrentMonth();
   const [selection, setSelection] = useState<{month: IsoMonth; date?: IsoDate}>(
-    {
-      month: initialMonth,
-    },
+    {month: initialMonth},
   );
   const range = useMonthRange(selection.month);
-  const defaultDate = selection.month === currentMonth ? today : range.start;
   const dayTotalsQuery = useDatabaseQuery(['dayTotals', range], database =>
     listDayTotals(database, range),
   );
@@ -36,7 +32,7 @@ export function useCalendar(initialMonth: IsoMonth): CalendarState {
   return {
     month: selection.month,
     range,
-    selectedDate: selection.date ?? defaultDate,
+    selectedDate: selection.date ?? getDefaultDate(range, today),
     dayTotalsQuery,
     selectMonth: month => setSelection({month}),
     selectDate: date => setSelection({month: selection.month, date}),

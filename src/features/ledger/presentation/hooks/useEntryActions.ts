@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '@/providers/OverlayProvider';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
-import {formatYen} from '@/utils/money';
 
 import {
   createEntry,
@@ -11,6 +10,7 @@ import {
   insertEntries,
 } from '../../data/entryRepository';
 import type {EntryInput} from '../../domain/entry';
+import {formatEntryAmount} from '../../domain/entryLabels';
 
 /** The returned function is stable and resolves to whether the entry was deleted. */
 export function useDeleteEntryWithUndo(): (
@@ -26,7 +26,7 @@ export function useDeleteEntryWithUndo(): (
       const result = await runDelete(entryId);
       if (!result.isSuccess) return false;
       showToast({
-        message: t('ledger.deleted', {amount: formatYen(result.value.amount)}),
+        message: t('ledger.deleted', {amount: formatEntryAmount(result.value)}),
         onUndo: () => runInsert([result.value]),
       });
       return true;
@@ -48,7 +48,7 @@ export function useCreateEntryWithUndo(): (
     const result = await runCreate(input);
     if (!result.isSuccess) return false;
     showToast({
-      message: t('ledger.saved', {amount: formatYen(input.amount)}),
+      message: t('ledger.saved', {amount: formatEntryAmount(input)}),
       onUndo: () => runDelete(result.value.id),
     });
     return true;

@@ -12,13 +12,15 @@ import {useServices} from '@/providers/ServicesContext';
 import {useToday} from '@/providers/TodayProvider';
 
 import {applyKey, type CalculatorKey} from '../../domain/calculator';
-import {changeKind, type EntryInput} from '../../domain/entry';
+import {changeKind, getCategoryKind, type EntryInput} from '../../domain/entry';
 import {
   applyPreset,
   createEntryFormSchema,
+  hasDefaultPayment,
   type EntryFormValues,
 } from '../../domain/entryForm';
 import type {Preset} from '../../domain/preset';
+import type {EntryFormData} from './useEntryFormData';
 
 export type EntryFormMethods = UseFormReturn<
   EntryFormValues,
@@ -36,7 +38,11 @@ interface EntryFormState {
 }
 
 /** `selectPreset` and `pressKey` are memoized, so that a key press re-renders no list. */
-export function useEntryForm(defaultValues: EntryFormValues): EntryFormState {
+export function useEntryForm({
+  entryId,
+  defaultPayments,
+  defaultValues,
+}: EntryFormData): EntryFormState {
   const {device} = useServices();
   const today = useToday();
   const schema = useMemo(() => createEntryFormSchema(today), [today]);
@@ -71,7 +77,14 @@ export function useEntryForm(defaultValues: EntryFormValues): EntryFormState {
   );
 
   function selectKind(selectedKind: EntryKind): void {
-    changeValues(changeKind(getValues(), selectedKind));
+    const values = getValues();
+    const changedValues = changeKind(values, selectedKind);
+    if (entryId || !hasDefaultPayment(values, defaultPayments)) {
+      changeValues(changedValues);
+    } else {
+      const payment = defaultPayments[getCategoryKind(selectedKind)];
+      changeValues({...changedValues, ...payment});
+    }
   }
 
   return {form, kind, selectKind, selectPreset, pressKey};

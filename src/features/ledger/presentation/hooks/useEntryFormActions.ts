@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import type {FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {useUnsavedChangesGuard} from '@/components/form';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
@@ -8,10 +10,11 @@ import {useUpdateSettings} from '@/providers/SettingsProvider';
 import {useToday} from '@/providers/TodayProvider';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import type {IsoDate} from '@/utils/dates';
-import {formatYen} from '@/utils/money';
 
 import {createEntry, updateEntry} from '../../data/entryRepository';
 import type {EntryInput} from '../../domain/entry';
+import type {EntryFormValues} from '../../domain/entryForm';
+import {formatEntryAmount} from '../../domain/entryLabels';
 import {
   useCreateEntryWithUndo,
   useDeleteEntryWithUndo,
@@ -24,6 +27,11 @@ interface EntryFormActions {
   saveEntry(): Promise<unknown>;
   duplicateEntry(): Promise<unknown>;
   deleteEntry(): Promise<void>;
+}
+
+/** The system keyboard replaces the keypad, which an invalid amount needs. */
+function revealKeypad(errors: FieldErrors<EntryFormValues>): void {
+  if (errors.amount) Keyboard.dismiss();
 }
 
 export function useEntryFormActions(
@@ -60,12 +68,13 @@ export function useEntryFormActions(
     returnToList(input.date);
     showToast({
       message: t(input.date === today ? 'ledger.saved' : 'ledger.savedOnDate', {
-        amount: formatYen(input.amount),
+        amount: formatEntryAmount(input),
         date: formatDate(input.date),
       }),
     });
-    if (!entryId)
+    if (!entryId && input.kind === 'expense') {
       await updateSettings({lastPaymentMethodId: input.paymentMethodId});
+    }
   }
 
   async function duplicateEntry(input: EntryInput): Promise<void> {
@@ -78,8 +87,8 @@ export function useEntryFormActions(
   }
 
   return {
-    saveEntry: form.handleSubmit(saveEntry),
-    duplicateEntry: form.handleSubmit(duplicateEntry),
+    saveEntry: form.handleSubmit(saveEntry, revealKeypad),
+    duplicateEntry: form.handleSubmit(duplicateEntry, revealKeypad),
     deleteEntry,
   };
 }

@@ -1,5 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 
+import type {Purpose} from '@/database/enums';
 import {useSetting} from '@/providers/SettingsProvider';
 import {useToday} from '@/providers/TodayProvider';
 import {useDatabaseQuery} from '@/providers/useDatabaseQuery';
@@ -11,22 +12,27 @@ import {listPresets} from '../../data/presetRepository';
 import {
   applyPreset,
   buildBlankExpense,
+  getDefaultPayments,
   toEntryFormValues,
+  type DefaultPayments,
   type EntryFormValues,
 } from '../../domain/entryForm';
-import {selectPayment, type EntryOptions} from '../../domain/entryOptions';
+import type {EntryOptions, Payment} from '../../domain/entryOptions';
 import type {Preset} from '../../domain/preset';
 
-/** `entryId` edits an entry. `date` and `presetId` fill in a new one. */
+/** `entryId` edits an entry. The other parameters fill in a new one. */
 export type EntryFormParams = {
   entryId?: string;
   date?: IsoDate;
+  purpose?: Purpose;
   presetId?: string;
 };
 
 export interface EntryFormData {
+  entryId: string | undefined;
   entryOptions: EntryOptions;
   presets: Preset[];
+  defaultPayments: DefaultPayments;
   defaultValues: EntryFormValues;
 }
 
@@ -35,28 +41,36 @@ export function useEntryFormData(
 ): UseQueryResult<EntryFormData> {
   const today = useToday();
   const lastPaymentMethodId = useSetting('lastPaymentMethodId');
-  const {entryId, presetId, date = today} = params;
+  const {entryId, presetId, date = today, purpose = 'living'} = params;
 
   function buildNewValues(
-    entryOptions: EntryOptions,
+    payment: Payment,
     presets: Preset[],
   ): EntryFormValues {
-    const payment = selectPayment(entryOptions, lastPaymentMethodId);
-    const values = {...buildBlankExpense(payment), date, receiptId: null};
+    const values = {
+      ...buildBlankExpense(payment),
+      date,
+      purpose,
+      receiptId: null,
+    };
     const preset = presets.find(({id}) => id === presetId);
     return preset ? applyPreset(values, preset) : values;
   }
 
   return useDatabaseQuery(
-    ['entryFormData', entryId, presetId, date, lastPaymentMethodId],
+    ['entryFormData', entryId, presetId, date, purpose, lastPaymentMethodId],
     async database => {
       const entryOptions = await getEntryOptions(database);
       const presets = await listPresets(database);
       const entry = entryId ? await findEntry(database, entryId) : null;
+      const defaultPayments = getDefaultPayments(
+        entryOptions,
+        lastPaymentMethodId,
+      );
       const defaultValues = entry
         ? toEntryFormValues(entry)
-        : buildNewValues(entryOptions, presets);
-      return {entryOptions, presets, defaultValues};
+        : buildNewValues(defaultPayments.expense, presets);
+      return {entryId, entryOptions, presets, defaultPayments, defaultValues};
     },
   );
 }

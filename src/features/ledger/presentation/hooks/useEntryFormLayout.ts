@@ -3,12 +3,16 @@ import {Keyboard, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 /** The safe-area heights, in points, from which the form fits without scrolling. */
-const TWO_ROW_MIN_HEIGHT = 720;
+const TWO_ROW_MIN_HEIGHT = 645;
+const FULL_KEYPAD_MIN_HEIGHT = 725;
 const THREE_ROW_MIN_HEIGHT = 810;
+
+/** Above this system text size, category names no longer fit a grid column. */
+const GRID_MAX_FONT_SCALE = 1.1;
 
 interface EntryFormLayout {
   categoryRowCount: number;
-  isShortScreen: boolean;
+  isKeypadCompact: boolean;
   /** While true, the system keyboard replaces the keypad. */
   isNoteFocused: boolean;
   setIsNoteFocused(isFocused: boolean): void;
@@ -20,12 +24,10 @@ function getCategoryRowCount(safeAreaHeight: number): number {
 }
 
 export function useEntryFormLayout(): EntryFormLayout {
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isNoteFocused, setIsNoteFocused] = useState(false);
-  const categoryRowCount = getCategoryRowCount(
-    height - insets.top - insets.bottom,
-  );
+  const safeAreaHeight = height - insets.top - insets.bottom;
 
   // Android's Back button hides the keyboard without blurring the input.
   useEffect(() => {
@@ -37,8 +39,9 @@ export function useEntryFormLayout(): EntryFormLayout {
   }, [isNoteFocused]);
 
   return {
-    categoryRowCount,
-    isShortScreen: categoryRowCount === 1,
+    categoryRowCount:
+      fontScale > GRID_MAX_FONT_SCALE ? 1 : getCategoryRowCount(safeAreaHeight),
+    isKeypadCompact: safeAreaHeight < FULL_KEYPAD_MIN_HEIGHT,
     isNoteFocused,
     setIsNoteFocused,
   };

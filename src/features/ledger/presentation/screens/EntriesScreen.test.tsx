@@ -72,3 +72,15 @@ it('searches all dates', async () => {
   expect(screen.getByText('Black tea')).toBeOnTheScreen();
   expect(screen.queryByText('Bread')).toBeNull();
 });
+
+it('offers a new search after one that matches nothing', async () => {
+  await pressButton('Search');
+  await enterText('Search', 'coffee');
+  await advanceTime(150);
+
+  await pressButton('New search');
+  await advanceTime(150);
+
+  expect(screen.getByRole('searchbox')).not.toHaveDisplayValue('coffee');
+  expect(screen.getByText('4 entries · Spent')).toBeOnTheScreen();
+});

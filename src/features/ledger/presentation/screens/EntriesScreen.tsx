@@ -3,7 +3,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SearchField} from '@/components/form';
-import {Button, EmptyState, Screen, ScreenHeader} from '@/components/ui';
+import {Screen, ScreenHeader} from '@/components/ui';
 import {useDebouncedValue} from '@/utils/useDebouncedValue';
 
 import {hasConditions, type EntryFilter} from '../../domain/entryFilter';
@@ -11,12 +11,13 @@ import {EntryList} from '../components/EntryList';
 import {FilterButton} from '../components/FilterButton';
 import {FilterChips} from '../components/FilterChips';
 import {FilterTotalsCard} from '../components/FilterTotalsCard';
+import {NoResults} from '../components/NoResults';
 import {useEntryList} from '../hooks/useEntryList';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
 type EntriesScreenProps = StaticScreenProps<{
-  filter: EntryFilter;
+  filter: Omit<EntryFilter, 'searchText'>;
   shouldFocusSearch?: boolean;
 }>;
 
@@ -26,7 +27,8 @@ export function EntriesScreen({
 }: EntriesScreenProps): ReactNode {
   const {t} = useTranslation();
   const [conditions, setConditions] = useState(params.filter);
-  const [typedText, setTypedText] = useState(params.filter.searchText);
+  const [typedText, setTypedText] = useState<string>();
+  const [restartCount, setRestartCount] = useState(0);
   const searchText = useDebouncedValue(typedText, SEARCH_DEBOUNCE_MS);
   const filter = useMemo(
     () => ({...conditions, searchText}),
@@ -34,11 +36,17 @@ export function EntriesScreen({
   );
   const query = useEntryList(filter);
 
+  // The field is uncontrolled, so a remount clears and focuses it.
+  function restartSearch(): void {
+    setTypedText(undefined);
+    setRestartCount(restartCount + 1);
+  }
+
   const searchField = (
     <SearchField
-      defaultValue={params.filter.searchText}
+      key={restartCount}
       placeholder={t('entryFilter.searchPlaceholder')}
-      autoFocus={params.shouldFocusSearch}
+      autoFocus={params.shouldFocusSearch || restartCount > 0}
       onChangeText={setTypedText}
     />
   );
@@ -63,18 +71,11 @@ export function EntriesScreen({
           </>
         }
         emptyState={
-          <EmptyState
-            emoji="magnifier"
-            title={t('entryFilter.noResultsTitle')}
-            message={t('entryFilter.noResultsMessage')}>
-            {hasConditions(filter) && (
-              <Button
-                variant="tonal"
-                label={t('entryFilter.clearFilters')}
-                onPress={() => setConditions({})}
-              />
-            )}
-          </EmptyState>
+          <NoResults
+            filter={filter}
+            onClearConditions={() => setConditions({})}
+            onRestartSearch={restartSearch}
+          />
         }
       />
     </Screen>

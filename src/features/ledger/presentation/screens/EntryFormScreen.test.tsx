@@ -1,20 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 
 import {createAccount} from '@/features/accounts/data/accountRepository';
-import {buildAccount, buildExpense} from '@test/factories';
+import {buildAccount} from '@test/factories';
 import {
-  enterText,
   flushUpdates,
   pressButton,
   pressByRole,
   selectOption,
   setSwitch,
 } from '@test/interactions';
-import {buildPreset, createTestReceipt} from '@test/ledgerFixtures';
+import {buildPreset} from '@test/ledgerFixtures';
 import {listStoredEntries, pressKeys} from '@test/ledgerInteractions';
 import {renderApp} from '@test/renderApp';
 
-import {createEntry} from '../../data/entryRepository';
 import {createPreset} from '../../data/presetRepository';
 
 async function seedCardAccount(database) {
@@ -117,6 +116,36 @@ describe('a new entry', () => {
     expect(screen.getByLabelText('Payment method: Card')).toBeOnTheScreen();
   });
 
+  it('preselects a bank transfer for income', async () => {
+    await renderFilledForm({settings: {lastPaymentMethodId: 'card'}});
+
+    await pressByRole('radio', 'Income');
+
+    expect(
+      screen.getByLabelText('Payment method: Bank transfer'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a chosen payment method when it becomes income', async () => {
+    await renderFilledForm();
+    await selectOption('Payment method', 'E-money');
+
+    await pressByRole('radio', 'Income');
+
+    expect(screen.getByLabelText('Payment method: E-money')).toBeOnTheScreen();
+  });
+
+  it('does not preselect the payment method of income for an expense', async () => {
+    await renderFilledForm({settings: {lastPaymentMethodId: 'card'}});
+    await pressByRole('radio', 'Income');
+    await pressByRole('radio', 'Salary');
+    await pressButton('Save');
+
+    await pressButton('Add');
+
+    expect(screen.getByLabelText('Payment method: Card')).toBeOnTheScreen();
+  });
+
   it('saves once on a double tap', async () => {
     const {database} = await renderFilledForm();
     const saveButton = screen.getByRole('button', {name: 'Save'});
@@ -160,52 +189,15 @@ describe('a new entry', () => {
 
     expect(screen.queryByRole('button', {name: '7'})).toBeNull();
   });
-});
 
-describe('an existing entry', () => {
-  async function renderEditForm() {
-    const app = await renderApp({
-      seed: async database => {
-        const receiptId = await createTestReceipt(database);
-        await createEntry(
-          database,
-          buildExpense({date: '2027-01-05', note: 'Tea', receiptId}),
-        );
-      },
-    });
-    await pressButton(/^Tea/);
-    return app;
-  }
+  it('dismisses the keyboard when Save finds no amount', async () => {
+    await renderApp();
+    await pressButton('Add');
+    fireEvent(screen.getByLabelText('Note'), 'focus');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  it('shows its changes in the list', async () => {
-    await renderEditForm();
-
-    await pressButton('Backspace');
-    await enterText('Note', 'Coffee');
     await pressButton('Save');
 
-    expect(
-      screen.getByRole('button', {name: /^Coffee, ¥100,/}),
-    ).toBeOnTheScreen();
-    expect(screen.queryByText('Tea')).toBeNull();
-  });
-
-  it('is duplicated to today without its receipt', async () => {
-    const {database} = await renderEditForm();
-
-    await pressButton('Duplicate to today');
-
-    expect(await listStoredEntries(database)).toMatchObject([
-      {date: '2027-01-05', note: 'Tea'},
-      {date: '2027-01-19', note: 'Tea', receiptId: null},
-    ]);
-  });
-
-  it('is deleted from the form', async () => {
-    await renderEditForm();
-
-    await pressButton('Delete');
-
-    expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });

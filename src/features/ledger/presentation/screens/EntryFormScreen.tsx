@@ -10,6 +10,7 @@ import {
   type EntryFormParams,
 } from '../hooks/useEntryFormData';
 
+/** A second tap during the transition replaces `route.params`, so the form is keyed by its entry. */
 export function EntryFormScreen({
   route,
 }: StaticScreenProps<EntryFormParams | undefined>): ReactNode {
@@ -21,7 +22,7 @@ export function EntryFormScreen({
     <QueryScreen
       query={query}
       title={t(params.entryId ? 'common.edit' : 'ledger.add')}>
-      {data => <EntryForm entryId={params.entryId} {...data} />}
+      {data => <EntryForm key={data.entryId} {...data} />}
     </QueryScreen>
   );
 }

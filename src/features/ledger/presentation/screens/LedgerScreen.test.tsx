@@ -88,12 +88,23 @@ it.each([
 );
 
 it('returns to the current month to show an entry for today', async () => {
-  await renderApp();
+  await renderEntries([buildExpense({date: '2026-12-24'})]);
   await pressButton('Previous month');
 
   await addExpense('8', 'Food');
 
   expect(screen.getByLabelText('Spent this month: ¥8')).toBeOnTheScreen();
+});
+
+it('adds the first entry of an empty month on its first day', async () => {
+  await renderApp();
+  await pressButton('Previous month');
+
+  await addExpense('8', 'Food');
+
+  expect(
+    screen.getByRole('heading', {name: 'Tue, Dec 1, 2026'}),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the date of an entry when the time zone changes', async () => {

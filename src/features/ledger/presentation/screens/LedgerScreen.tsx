@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import {useState, type ComponentProps, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, FloatingAddButton, Screen} from '@/components/ui';
-import {useCurrentMonth, useMonthRange} from '@/providers/useLedgerMonth';
+import {FloatingAddButton, Screen, type TouchableProps} from '@/components/ui';
+import {useMonthRange} from '@/providers/useLedgerMonth';
 
 import {toFilterPeriod} from '../../domain/filterPeriod';
-import {EmptyCurrentMonth, EmptyOtherMonth} from '../components/EmptyMonth';
+import {EmptyMonth} from '../components/EmptyMonth';
 import {EntryList} from '../components/EntryList';
 import {LedgerHeader} from '../components/LedgerHeader';
 import {MonthCard} from '../components/MonthCard';
@@ -20,21 +19,17 @@ import {useLedgerTabMonth} from '../hooks/useLedgerTab';
 export function LedgerScreen({notice}: {notice: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const currentMonth = useCurrentMonth();
   const [month, setMonth] = useLedgerTabMonth();
   const query = useEntryList(toFilterPeriod(useMonthRange(month)));
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
-  const isCurrentMonthEmpty =
-    month === currentMonth && query.data?.length === 0;
+  const isEmpty = query.data?.length === 0 && !query.isError;
 
-  const addButtonProps: ComponentProps<typeof FloatingAddButton> = {
-    label: t('ledger.add'),
+  const quickAddProps: TouchableProps = {
     accessibilityActions: [
       {name: 'listPresets', label: t('presets.recordNow')},
     ],
     onAccessibilityAction: () => setIsQuickAddOpen(true),
     onLongPress: () => setIsQuickAddOpen(true),
-    onPress: () => navigate('EntryForm'),
   };
 
   return (
@@ -52,19 +47,20 @@ export function LedgerScreen({notice}: {notice: ReactNode}): ReactNode {
           </>
         }
         emptyState={
-          isCurrentMonthEmpty ? (
-            <EmptyCurrentMonth
-              addButton={<Button icon={Plus} {...addButtonProps} />}
-            />
-          ) : (
-            <EmptyOtherMonth
-              month={month}
-              onShowCurrentMonth={() => setMonth(currentMonth)}
-            />
-          )
+          <EmptyMonth
+            month={month}
+            quickAddProps={quickAddProps}
+            onMonthChange={setMonth}
+          />
         }
       />
-      {!isCurrentMonthEmpty && <FloatingAddButton {...addButtonProps} />}
+      {!isEmpty && (
+        <FloatingAddButton
+          label={t('ledger.add')}
+          onPress={() => navigate('EntryForm')}
+          {...quickAddProps}
+        />
+      )}
       {isQuickAddOpen && (
         <QuickAddSheet onClose={() => setIsQuickAddOpen(false)} />
       )}

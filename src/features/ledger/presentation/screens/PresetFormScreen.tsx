@@ -19,6 +19,7 @@ export function PresetFormScreen({
     <QueryScreen query={query} title={title}>
       {({presets, entryOptions}) => (
         <PresetEditor
+          key={presetId}
           title={title}
           preset={presets.find(({id}) => id === presetId)}
           entryOptions={entryOptions}

@@ -57,6 +57,16 @@ describe('a long press on Add', () => {
     ]);
   });
 
+  it('titles the entry with the name of a preset that has no note', async () => {
+    await renderWithPreset();
+
+    await selectLunch();
+
+    expect(
+      screen.getByRole('button', {name: /^Lunch, ¥800/}),
+    ).toBeOnTheScreen();
+  });
+
   it('offers undo', async () => {
     const {database} = await renderWithPreset();
     await selectLunch();
