@@ -1,7 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
-import {expect, openApp, test} from '../support';
+import {OKATTE_HEADER} from '@test/csvFixtures';
+
+import {chooseFiles, expect, openApp, test} from '../support';
 
 const LONG_NAME =
   'A very long name that uses all sixty characters of the field';
@@ -176,4 +178,34 @@ test('longest name and largest amounts', async ({page, t, captureScreen}) => {
 
   await scrollToSection(page, t('businessYear.byMonth'));
   await captureScreen('summary-business-months-largest');
+});
+
+test('thirty categories', async ({page, t, captureScreen}) => {
+  await openApp(page);
+  // The Swedish short date is `YYYY-MM-DD`.
+  const today = await page.evaluate(() => new Date().toLocaleDateString('sv'));
+  const rows = Array.from({length: 30}, (_row, index) => {
+    const amount = Math.round(60_000 / (index + 1));
+    return `${today},Expense,${amount},${t('fields.category')} ${index + 1},Cash`;
+  });
+  await page.getByRole('tab', {name: t('tabs.Settings')}).click();
+  await getRow(page, t('settings.csvImport')).click();
+  await chooseFiles(getRow(page, t('csvImport.chooseFiles')), {
+    name: 'ledger.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from([OKATTE_HEADER, ...rows].join('\n')),
+  });
+  await pressButtons(page, [t('csvImport.import', {count: rows.length})]);
+  await getRow(page, t('csvImport.importMore')).waitFor();
+  await pressButtons(page, [t('common.back')]);
+  await page.getByRole('tab', {name: t('tabs.Ledger')}).click();
+
+  await pressButtons(page, [
+    t('ledger.shortcuts.summary'),
+    t('summary.allCategories'),
+  ]);
+  await captureScreen('summary-thirty-categories');
+
+  await getRow(page, `${t('fields.category')} 30`).scrollIntoViewIfNeeded();
+  await captureScreen('summary-smallest-categories');
 });

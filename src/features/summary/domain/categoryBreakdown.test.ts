@@ -66,6 +66,10 @@ describe('buildDonutSlices', () => {
     ]);
   });
 
+  it('counts the combined categories', () => {
+    expect(buildDonutSlices(buildEqualTotals(30))[4].combinedCount).toBe(26);
+  });
+
   it('draws no slice for a negative category', () => {
     expect(buildDonutSlices(buildTotals({clothing: -200}))).toEqual([]);
   });

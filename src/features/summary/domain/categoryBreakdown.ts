@@ -17,6 +17,8 @@ export interface CategoryTotal {
 interface DonutSlice {
   /** Null for the slice that combines the smallest categories. */
   category: Category | null;
+  /** The number of categories in that slice. */
+  combinedCount?: number;
   spending: number;
   share: number;
 }
@@ -56,6 +58,7 @@ export function buildDonutSlices(
     ...positiveTotals.slice(0, MAX_SLICE_COUNT - 1),
     {
       category: null,
+      combinedCount: smallestTotals.length,
       spending: sumBy(smallestTotals, total => total.spending),
       share: sumBy(smallestTotals, total => total.share),
     },

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {ControlledAmountField} from '@/components/form';
-import {Button, Notice, Sheet} from '@/components/ui';
+import {ControlledAmountField, SheetActions} from '@/components/form';
+import {Notice, Sheet} from '@/components/ui';
 import {getCategoryName} from '@/i18n/recordNames';
 import {useDateFormatter} from '@/i18n/useDateFormatter';
 import {formatYen} from '@/utils/money';
@@ -43,21 +42,11 @@ export function BudgetSheet({
           }}
         />
       )}
-      <View className="flex-row gap-2">
-        {budget !== null && (
-          <Button
-            variant="destructive"
-            label={t('budgets.remove')}
-            className="flex-1"
-            onPress={form.removeBudget}
-          />
-        )}
-        <Button
-          label={t('common.save')}
-          className="flex-1"
-          onPress={form.submitForm}
-        />
-      </View>
+      <SheetActions
+        deleteLabel={t('budgets.remove')}
+        onSave={form.submitForm}
+        onDelete={budget === null ? undefined : form.removeBudget}
+      />
     </Sheet>
   );
 }

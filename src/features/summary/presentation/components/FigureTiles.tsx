@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {Card, Text, type TextColor} from '@/components/ui';
+import {Card, LabeledValue, type TextColor} from '@/components/ui';
 
 export interface Figure {
   label: string;
-  text: string;
+  value: string;
   color?: TextColor;
 }
 
@@ -17,14 +17,9 @@ interface FigureTilesProps {
 export function FigureTiles({figures}: FigureTilesProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {figures.map(({label, text, color}) => (
-        <Card key={label} accessible className="min-w-[45%] grow px-3.5 py-2.5">
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
-          <Text variant="heading" color={color}>
-            {text}
-          </Text>
+      {figures.map(figure => (
+        <Card key={figure.label} className="min-w-[45%] grow px-3.5 py-2.5">
+          <LabeledValue variant="heading" {...figure} />
         </Card>
       ))}
     </View>

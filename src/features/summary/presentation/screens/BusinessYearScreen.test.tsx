@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {createEntries} from '@/features/ledger/data/entryRepository';
 import {buildExpense, buildIncome} from '@test/factories';
-import {enterText, pressButton} from '@test/interactions';
+import {enterText, pressButton, pressByRole} from '@test/interactions';
+import {pressKeys} from '@test/ledgerInteractions';
 import {renderApp} from '@test/renderApp';
 
 import {saveBusinessShare} from '../../data/businessShareRepository';
@@ -81,4 +82,17 @@ it('offers no export for a year without business entries', async () => {
   await pressButton('Previous year');
 
   expect(screen.queryByRole('button', {name: 'Export as CSV'})).toBeNull();
+});
+
+it('adds a business expense to the empty year on screen', async () => {
+  await renderBusinessYear();
+  await pressButton('Previous year');
+
+  await pressButton('Add an entry');
+  await pressByRole('radio', 'Food');
+  await pressKeys(['8', 'Save']);
+
+  expect(
+    screen.getByLabelText('Total: income ¥0, expenses ¥8, profit −¥8'),
+  ).toBeOnTheScreen();
 });

@@ -42,11 +42,11 @@ export function FoodLossScreen({
                 figures={[
                   {
                     label: t('foodLoss.foodSpending'),
-                    text: formatYen(foodLoss.foodSpending),
+                    value: formatYen(foodLoss.foodSpending),
                   },
                   {
                     label: t('foodLoss.unused'),
-                    text: formatYen(getLossAmount(foodLoss.items)),
+                    value: formatYen(getLossAmount(foodLoss.items)),
                   },
                 ]}
               />

@@ -4,6 +4,7 @@ import {createEntries} from '@/features/ledger/data/entryRepository';
 import {buildExpense} from '@test/factories';
 import {insertClosedItems} from '@test/insertClosedItems';
 import {pressButton, pressByRole} from '@test/interactions';
+import {pressKeys} from '@test/ledgerInteractions';
 import {renderApp} from '@test/renderApp';
 
 const EXPENSES = [
@@ -67,6 +68,17 @@ it('narrows the donut to business', async () => {
   expect(
     screen.getByLabelText('Spent ¥1,000, Transport 100%'),
   ).toBeOnTheScreen();
+});
+
+it('adds a business expense from the empty business summary', async () => {
+  await renderSummary({expenses: []});
+  await pressByRole('radio', 'Business');
+
+  await pressButton('Add an entry');
+  await pressByRole('radio', 'Food');
+  await pressKeys(['8', 'Save']);
+
+  expect(screen.getByLabelText('Spent ¥8, Food 100%')).toBeOnTheScreen();
 });
 
 it('shows a negative total for a month with only a refund', async () => {

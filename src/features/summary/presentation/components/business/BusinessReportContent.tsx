@@ -13,8 +13,11 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import {getDefaultDate} from '@/features/ledger/domain/calendar';
+import {useToday} from '@/providers/TodayProvider';
 
 import {
+  getYearRange,
   hasReportRows,
   type BusinessReport,
 } from '../../../domain/businessReport';
@@ -32,6 +35,7 @@ export function BusinessReportContent({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {year} = report;
+  const date = getDefaultDate(getYearRange(year), useToday());
 
   const sharesLink = (
     <Card className="mt-3">
@@ -55,7 +59,7 @@ export function BusinessReportContent({
           <Button
             icon={Plus}
             label={t('summary.addEntry')}
-            onPress={() => navigate('EntryForm')}
+            onPress={() => navigate('EntryForm', {date, purpose: 'business'})}
           />
         </EmptyState>
         {sharesLink}

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {ControlledTextField} from '@/components/form';
-import {Button, Sheet, Text} from '@/components/ui';
+import {ControlledTextField, SheetActions} from '@/components/form';
+import {Sheet, Text} from '@/components/ui';
 import {getCategoryName} from '@/i18n/recordNames';
 import {formatYen} from '@/utils/money';
 
@@ -39,30 +38,20 @@ export function BusinessShareSheet({
         figures={[
           {
             label: t('businessShares.livingSpending'),
-            text: formatYen(share.livingSpending),
+            value: formatYen(share.livingSpending),
           },
           {
             label: t('businessShares.shareAmount'),
-            text: formatYen(form.shareAmount),
+            value: formatYen(form.shareAmount),
             color: 'business',
           },
         ]}
       />
-      <View className="flex-row gap-2">
-        {share.percentage !== null && (
-          <Button
-            variant="destructive"
-            label={t('businessShares.remove')}
-            className="flex-1"
-            onPress={form.removeShare}
-          />
-        )}
-        <Button
-          label={t('common.save')}
-          className="flex-1"
-          onPress={form.submitForm}
-        />
-      </View>
+      <SheetActions
+        deleteLabel={t('businessShares.remove')}
+        onSave={form.submitForm}
+        onDelete={share.percentage === null ? undefined : form.removeShare}
+      />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import {toFilterPeriod} from '@/features/ledger/domain/filterPeriod';
 import {getCategoryName} from '@/i18n/recordNames';
 import {sumBy} from '@/utils/collections';
 import {formatYen} from '@/utils/money';
@@ -35,11 +36,9 @@ export function ReportRowSection({
   if (rows.length === 0) return null;
 
   function openEntries({category, percentage}: BusinessReportRow): void {
-    const range = getYearRange(year);
     navigate('Entries', {
       filter: {
-        startDate: range.start,
-        endDate: range.end,
+        ...toFilterPeriod(getYearRange(year)),
         categoryId: category.id,
         purpose: percentage === null ? 'business' : 'living',
       },

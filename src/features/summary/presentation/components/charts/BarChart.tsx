@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {Text} from '@/components/ui';
+import {abbreviateNumber} from '@/utils/abbreviateNumber';
 
-import {formatScaleLabel, getScaleMaximum} from '../../../domain/chartScale';
+import {getScaleMaximum} from '../../../domain/chartScale';
 import {BarGroup, PLOT_HEIGHT, type Bar} from './BarGroup';
 
 const GRID_LINE_RATIOS = [1, 0.5, 0];
@@ -25,7 +26,7 @@ function Scale({maximum}: ScaleProps): ReactNode {
         color="muted"
         allowFontScaling={false}
         className="min-w-7 text-right">
-        {formatScaleLabel(maximum * ratio, i18n.language)}
+        {abbreviateNumber(maximum * ratio, i18n.language)}
       </Text>
       <View className="h-px flex-1 bg-border" />
     </View>

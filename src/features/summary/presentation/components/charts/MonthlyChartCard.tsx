@@ -4,7 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, Entrance, IconButton, Text} from '@/components/ui';
+import {Card, Entrance, IconButton, LabeledValue, Text} from '@/components/ui';
 import {useServices} from '@/providers/ServicesContext';
 import type {IsoMonth} from '@/utils/dates';
 
@@ -43,7 +43,7 @@ export function MonthlyChartCard({columns}: MonthlyChartCardProps): ReactNode {
   function describeColumn({month, figures}: MonthColumn): string {
     return t('common.labelWithValue', {
       label: formatMonthCaption(month),
-      value: figures.map(({label, text}) => `${label} ${text}`).join(', '),
+      value: figures.map(({label, value}) => `${label} ${value}`).join(', '),
     });
   }
 
@@ -79,15 +79,12 @@ export function MonthlyChartCard({columns}: MonthlyChartCardProps): ReactNode {
       <View
         aria-live="polite"
         className="flex-row flex-wrap gap-x-3 gap-y-1 px-3.5 pb-3">
-        {selectedColumn.figures.map(({label, text, color}) => (
-          <View key={label} accessible className="min-w-[28%] grow">
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-            <Text variant="bodyStrong" color={color}>
-              {text}
-            </Text>
-          </View>
+        {selectedColumn.figures.map(figure => (
+          <LabeledValue
+            key={figure.label}
+            className="min-w-[28%] grow"
+            {...figure}
+          />
         ))}
       </View>
     </Card>

@@ -31,14 +31,14 @@ export function FoodLossHistorySection({
       label: formatShortMonth(month),
       bars: [{amount: lossAmount, color: colors.primary}],
       figures: [
-        {label: t('foodLoss.unused'), text: formatYen(lossAmount)},
+        {label: t('foodLoss.unused'), value: formatYen(lossAmount)},
         {
           label: t('foodLoss.discarded'),
-          text: t('foodLoss.itemCount', {count: discardedCount}),
+          value: t('foodLoss.itemCount', {count: discardedCount}),
         },
         {
           label: t('foodLoss.usedUp'),
-          text: t('foodLoss.itemCount', {count: usedUpCount}),
+          value: t('foodLoss.itemCount', {count: usedUpCount}),
           color: 'primary',
         },
       ],

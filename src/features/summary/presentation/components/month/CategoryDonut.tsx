@@ -34,7 +34,7 @@ function LegendRow({color, name, spending}: LegendRowProps): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-1.5">
       <LegendDot color={color} />
-      <Text variant="label" numberOfLines={1} className="flex-1">
+      <Text variant="caption" numberOfLines={1} className="flex-1">
         {name}
       </Text>
       <Text variant="labelStrong">{formatYen(spending)}</Text>
@@ -52,8 +52,10 @@ export function CategoryDonut({totals}: CategoryDonutProps): ReactNode {
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   const slices = buildDonutSlices(totals).map(
-    ({category, spending, share}) => ({
-      name: category ? getCategoryName(category, t) : t('summary.others'),
+    ({category, combinedCount, spending, share}) => ({
+      name: category
+        ? getCategoryName(category, t)
+        : t('summary.others', {count: combinedCount}),
       color: category ? PALETTE[category.color] : colors.outline,
       spending,
       share,
@@ -73,7 +75,7 @@ export function CategoryDonut({totals}: CategoryDonutProps): ReactNode {
 
   return (
     <View
-      className={`items-center gap-3.5 p-3.5 ${isStacked ? 'flex-col' : 'flex-row'}`}>
+      className={`items-center gap-3 p-3.5 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       <Entrance key={label}>
         <DonutChart label={label} arcs={slices}>
           <Text variant="caption" color="muted" allowFontScaling={false}>

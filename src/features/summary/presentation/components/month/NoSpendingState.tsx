@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button, EmptyState} from '@/components/ui';
 import type {Purpose} from '@/database/enums';
+import {getDefaultDate} from '@/features/ledger/domain/calendar';
 import {useToday} from '@/providers/TodayProvider';
 import type {DateRange} from '@/utils/dates';
 
@@ -19,8 +20,7 @@ export function NoSpendingState({
 }: NoSpendingStateProps): ReactNode {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const today = useToday();
-  const date = range.start <= today && today <= range.end ? today : range.start;
+  const date = getDefaultDate(range, useToday());
 
   return (
     <EmptyState
@@ -30,7 +30,7 @@ export function NoSpendingState({
       <Button
         icon={Plus}
         label={t('summary.addEntry')}
-        onPress={() => navigate('EntryForm', {date})}
+        onPress={() => navigate('EntryForm', {date, purpose})}
       />
     </EmptyState>
   );

@@ -30,7 +30,7 @@ export function PaymentMethodSection({
             <ListRow
               key={paymentMethod.id}
               title={getPaymentMethodName(paymentMethod, t)}
-              subtitle={t('summary.entryCount', {count: entryCount})}
+              subtitle={t('entryFilter.entryCount', {count: entryCount})}
               leading={<EmojiCircle name={icon} color={color} />}
               trailing={<Text variant="bodyStrong">{formatYen(spending)}</Text>}
               onPress={() => onPressPaymentMethod(paymentMethod.id)}

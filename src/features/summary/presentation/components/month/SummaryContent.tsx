@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Card, EmojiCircle, ListRow, Touchable} from '@/components/ui';
 import type {EntryFilter} from '@/features/ledger/domain/entryFilter';
+import {toFilterPeriod} from '@/features/ledger/domain/filterPeriod';
 
 import type {MonthSummary} from '../../../domain/monthSummary';
 import {FoodLossCard} from '../food-loss/FoodLossCard';
@@ -28,9 +29,7 @@ export function SummaryContent({
   const {month, purpose} = summary.scope;
 
   function openEntries(filter: EntryFilter): void {
-    navigate('Entries', {
-      filter: {startDate: range.start, endDate: range.end, ...filter},
-    });
+    navigate('Entries', {filter: {...toFilterPeriod(range), ...filter}});
   }
 
   return (

@@ -30,11 +30,14 @@ export function TrendSection({trend}: TrendSectionProps): ReactNode {
       figures: [
         {
           label: t('entryKinds.income'),
-          text: formatYen(income),
+          value: formatSignedYen(income),
           color: 'income',
         },
-        {label: t('entryKinds.expense'), text: formatYen(spending)},
-        {label: t('summary.balance'), text: formatSignedYen(income - spending)},
+        {label: t('entryKinds.expense'), value: formatYen(spending)},
+        {
+          label: t('summary.balance'),
+          value: formatSignedYen(income - spending),
+        },
       ],
     };
   }
