@@ -48,6 +48,9 @@ export function TabButton(props: BottomTabBarButtonProps): ReactNode {
       role="tab"
       aria-label={props['aria-label']}
       aria-selected={props['aria-selected']}
+      // The labels do not scale, so iOS enlarges them on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       className="flex-1 items-center justify-center active:opacity-60"
       onPress={props.onPress}>
       {props.children}

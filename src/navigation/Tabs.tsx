@@ -22,6 +22,7 @@ import {
 import {useTheme} from '@/providers/ThemeProvider';
 import {FONT_FAMILIES} from '@/theme/tokens';
 
+import {TabBar} from './TabBar';
 import {TabButton, TabIcon, type TabName} from './TabButton';
 
 type TabParamList = {Ledger: LedgerTabParams} & Record<
@@ -54,6 +55,7 @@ export function Tabs(
   return (
     <Tab.Navigator
       initialRouteName={lastTab}
+      tabBar={props => <TabBar {...props} />}
       screenListeners={({route}) => ({
         focus: () => updateSettings({lastTab: route.name}),
       })}

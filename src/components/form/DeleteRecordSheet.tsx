@@ -1,17 +1,20 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Badge, QueryContent, Sheet} from '@/components/ui';
+import type {ReferenceCount} from '@/database/entryReferences';
 import {useShowToast} from '@/providers/OverlayProvider';
 import type {Mutation} from '@/providers/useAppMutation';
-import type {ReferenceCount} from '@/database/entryReferences';
 import {formatInteger} from '@/utils/money';
 
 import {DeletionContent, type DeletionProps} from './DeletionContent';
 
-interface DeleteRecordSheetProps extends Omit<DeletionProps, 'onConfirm'> {
+interface DeleteRecordSheetProps extends Omit<
+  DeletionProps,
+  'isDeleting' | 'onConfirm'
+> {
   name: string;
   referencesQuery: UseQueryResult<ReferenceCount[]>;
   /** `targetId` is null when nothing refers to the record. */
@@ -31,9 +34,12 @@ export function DeleteRecordSheet({
 }: DeleteRecordSheetProps): ReactNode {
   const {t} = useTranslation();
   const showToast = useShowToast();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   async function deleteRecord(targetId: string | null): Promise<void> {
+    setIsDeleting(true);
     const result = await onDelete(targetId);
+    setIsDeleting(false);
     if (!result.isSuccess) return;
     onClose();
     onDeleted();
@@ -41,7 +47,10 @@ export function DeleteRecordSheet({
   }
 
   return (
-    <Sheet title={t('recordEditor.deleteTitle', {name})} onClose={onClose}>
+    <Sheet
+      title={t('recordEditor.deleteTitle', {name})}
+      isBusy={isDeleting}
+      onClose={onClose}>
       <QueryContent query={referencesQuery}>
         {references => (
           <>
@@ -61,6 +70,7 @@ export function DeleteRecordSheet({
             )}
             <DeletionContent
               isInUse={references.length > 0}
+              isDeleting={isDeleting}
               onConfirm={deleteRecord}
               {...props}
             />

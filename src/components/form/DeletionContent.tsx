@@ -12,12 +12,14 @@ export interface DeletionProps {
   canDeleteLast?: boolean;
   messages: {unused: string; inUse: string; blocked: string};
   blockedAction?: {label: string; onPress(): void};
+  isDeleting: boolean;
   onConfirm(targetId: string | null): Promise<void>;
 }
 
 function ReassignmentForm({
   targets,
   messages,
+  isDeleting,
   onConfirm,
 }: DeletionProps): ReactNode {
   const {t} = useTranslation();
@@ -46,6 +48,7 @@ function ReassignmentForm({
       <Button
         label={t('recordEditor.moveAndDelete')}
         variant="destructive"
+        isBusy={isDeleting}
         onPress={submitTarget}
       />
     </>
@@ -62,6 +65,7 @@ export function DeletionContent({
     canDeleteLast = false,
     messages,
     blockedAction,
+    isDeleting,
     onConfirm,
   } = props;
 
@@ -81,6 +85,7 @@ export function DeletionContent({
       <Button
         label={t('common.delete')}
         variant="destructive"
+        isBusy={isDeleting}
         onPress={() => onConfirm(null)}
       />
     </>

@@ -1,6 +1,6 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 
 import {Text} from '@/components/ui';
 import type {TranslationKey} from '@/i18n/createI18n';
@@ -25,15 +25,17 @@ export function getControlClasses(
 
 export function FieldError({error}: Pick<FieldProps, 'error'>): ReactNode {
   const {t} = useTranslation();
-  if (!error) return null;
+  const message = error && t(error as TranslationKey);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
   return (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="caption"
-      color="red"
-      className="px-1">
-      {t(error as TranslationKey)}
+    <Text role="alert" variant="caption" color="red" className="px-1">
+      {message}
     </Text>
   );
 }

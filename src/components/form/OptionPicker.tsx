@@ -52,8 +52,12 @@ function WheelPicker({
         {children}
       </Touchable>
       {draftIndex !== null && (
-        <Sheet title={label} onClose={() => setDraftIndex(null)}>
+        <Sheet
+          title={label}
+          isContentDraggable={false}
+          onClose={() => setDraftIndex(null)}>
           <Picker
+            accessibilityLabel={label}
             selectedValue={draftIndex}
             itemStyle={{color: colors.text, fontFamily: FONT_FAMILIES.regular}}
             onValueChange={index => setDraftIndex(Number(index))}>
@@ -80,14 +84,21 @@ function DialogPicker({
 }: IndexPickerProps): ReactNode {
   const {t} = useTranslation();
   const isCovered = useIsContentCovered();
+  const [isPressed, setIsPressed] = useState(false);
 
   return (
-    <View>
+    <View collapsable={false} className={isPressed ? 'opacity-60' : ''}>
       <View aria-hidden className={className}>
         {children}
       </View>
       {!isCovered && (
-        <View className="absolute inset-0 overflow-hidden opacity-0">
+        <View
+          // TalkBack skips a view whose opacity is 0.
+          className="absolute inset-0 overflow-hidden opacity-[0.002]"
+          // A Pressable would take the touch from the native picker.
+          onTouchStart={() => setIsPressed(true)}
+          onTouchEnd={() => setIsPressed(false)}
+          onTouchCancel={() => setIsPressed(false)}>
           <Picker
             aria-label={label}
             accessibilityLabel={label}

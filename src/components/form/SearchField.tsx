@@ -16,15 +16,16 @@ interface SearchFieldProps extends Pick<
 }
 
 export function SearchField({
+  defaultValue = '',
   onChangeText,
   ...props
 }: SearchFieldProps): ReactNode {
   const {t} = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const [hasText, setHasText] = useState(Boolean(props.defaultValue));
+  const [searchText, setSearchText] = useState(defaultValue);
 
   function changeText(text: string): void {
-    setHasText(text !== '');
+    setSearchText(text);
     onChangeText(text);
   }
 
@@ -42,9 +43,10 @@ export function SearchField({
       icon={Search}
       returnKeyType="search"
       autoCapitalize="none"
+      defaultValue={searchText}
       onChangeText={changeText}
       trailing={
-        hasText && (
+        searchText !== '' && (
           <IconButton
             icon={CircleX}
             label={t('common.clearSearch')}

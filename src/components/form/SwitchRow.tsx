@@ -20,7 +20,8 @@ export function Switch({
   const {colors} = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      // Switch does not translate aria-label for the native view.
+      accessibilityLabel={label}
       value={value}
       disabled={disabled}
       hitSlop={10}

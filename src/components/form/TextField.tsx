@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 
 import {Icon, IsInSheetContext} from '@/components/ui';
@@ -20,6 +21,9 @@ type InputProps = TextInputProps & {ref?: Ref<TextInput>};
 export interface TextFieldProps
   extends FieldProps, Omit<InputProps, 'value' | 'maxLength' | 'style'> {
   icon?: LucideIcon;
+  /** Drawn before the input's border. */
+  leading?: ReactNode;
+  /** Drawn inside the input's border. */
   trailing?: ReactNode;
 }
 
@@ -39,9 +43,19 @@ const styles = StyleSheet.create({
   },
 });
 
+/** A native input reverts to `defaultValue` when its text color changes, so a new theme reads it again. */
+function useInitialText(defaultValue: string | undefined): string | undefined {
+  const {colorScheme} = useTheme();
+  const [initial, setInitial] = useState({text: defaultValue, colorScheme});
+  if (initial.colorScheme !== colorScheme) {
+    setInitial({text: defaultValue, colorScheme});
+  }
+  return initial.text;
+}
+
 /**
  * Uncontrolled, because `value` and `maxLength` interrupt Japanese composition on iOS.
- * `defaultValue` is read once; change the `key` to replace the text.
+ * Pass the current text as `defaultValue`, and change the `key` to replace the text.
  */
 export function TextField({
   label,
@@ -50,14 +64,16 @@ export function TextField({
   error,
   className,
   icon,
+  leading,
   trailing,
   defaultValue,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const {t} = useTranslation();
   const {colors} = useTheme();
-  const [initialText] = useState(defaultValue);
+  const initialText = useInitialText(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
 
@@ -68,26 +84,31 @@ export function TextField({
       hint={hint}
       error={error}
       className={className}>
-      <View className={getControlClasses(error, isFocused)}>
-        {icon && <Icon icon={icon} color="muted" size={16} />}
-        <Input
-          aria-label={label}
-          defaultValue={initialText}
-          maxFontSizeMultiplier={getMaxFontScale('body')}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
-          style={[styles.input, {color: colors.text}]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...inputProps}
-        />
-        {trailing}
+      <View className="flex-row gap-2">
+        {leading}
+        <View className={`flex-1 ${getControlClasses(error, isFocused)}`}>
+          {icon && <Icon icon={icon} color="muted" size={16} />}
+          <Input
+            aria-label={label}
+            defaultValue={initialText}
+            maxFontSizeMultiplier={getMaxFontScale('body')}
+            // Adds a button above the iOS number pads, which have no return key.
+            inputAccessoryViewButtonLabel={t('common.done')}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.primary}
+            style={[styles.input, {color: colors.text}]}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            {...inputProps}
+          />
+          {trailing}
+        </View>
       </View>
     </Field>
   );

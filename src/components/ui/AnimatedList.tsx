@@ -32,6 +32,8 @@ export function AnimatedList<Row extends {key: string}>({
       {...SCREEN_SCROLL_PROPS}
       data={rows}
       windowSize={5}
+      // Android's clipping would hide the last rows during a layout animation.
+      removeClippedSubviews={false}
       itemLayoutAnimation={LAYOUT_ANIMATION}
       skipEnteringExitingAnimations
       ListEmptyComponent={emptyState}

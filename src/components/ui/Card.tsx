@@ -33,8 +33,9 @@ export function CardSegment({
   className = '',
   ...props
 }: CardSegmentProps): ReactNode {
-  const topClass = isFirst ? 'rounded-t-card border-t' : '';
-  const bottomClass = isLast ? 'rounded-b-card border-b' : '';
+  // Android stops drawing a clipped view's children when a border width is removed instead of set to 0.
+  const topClass = isFirst ? 'rounded-t-card border-t' : 'border-t-0';
+  const bottomClass = isLast ? 'rounded-b-card border-b' : 'border-b-0';
   return (
     <View
       className={`overflow-hidden border-x border-border bg-surface ${topClass} ${bottomClass} ${className}`}

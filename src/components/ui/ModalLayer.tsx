@@ -39,6 +39,8 @@ export function ModalLayer({
   useBackButton(onDismiss);
   return (
     <View
+      // A flattened view would not receive the VoiceOver escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal={!isInactive}
       aria-hidden={isInactive}

@@ -2,6 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   View,
   type ScrollViewProps,
@@ -17,6 +18,8 @@ export const SCREEN_SCROLL_PROPS = {
     paddingBottom: 150,
   },
   keyboardShouldPersistTaps: 'handled',
+  // iOS has no Back button that hides the keyboard.
+  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
 } satisfies ScrollViewProps;
 
 interface ScreenProps extends PropsWithChildren {

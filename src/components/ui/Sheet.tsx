@@ -27,6 +27,10 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** When true, closing asks first. */
   hasUnsavedChanges?: boolean;
+  /** When true, the user cannot close the sheet. */
+  isBusy?: boolean;
+  /** Set it to false when the content handles vertical drags itself. The handle still drags the sheet. */
+  isContentDraggable?: boolean;
   onClose(): void;
 }
 
@@ -45,6 +49,8 @@ function SheetHandle(): ReactNode {
 export function Sheet({
   title,
   hasUnsavedChanges = false,
+  isBusy = false,
+  isContentDraggable = true,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -60,12 +66,15 @@ export function Sheet({
   useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
 
   async function requestClose(): Promise<void> {
+    if (isBusy) return;
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
   return (
     <Portal>
       <ModalLayer
+        // PortalHost adds no keys, so one sheet would inherit the state of another.
+        key={sheetId}
         label={title}
         isInactive={isBelowAnotherSheet}
         onDismiss={requestClose}>
@@ -74,7 +83,8 @@ export function Sheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={insets.top + SCREEN_PADDING}
-          enablePanDownToClose={!hasUnsavedChanges}
+          enablePanDownToClose={!hasUnsavedChanges && !isBusy}
+          enableContentPanningGesture={isContentDraggable}
           keyboardBlurBehavior="restore"
           handleComponent={SheetHandle}
           backgroundComponent={null}
@@ -99,6 +109,7 @@ export function Sheet({
                 <IconButton
                   icon={X}
                   label={t('common.close')}
+                  disabled={isBusy}
                   onPress={requestClose}
                 />
               </View>

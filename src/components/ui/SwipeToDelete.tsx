@@ -38,6 +38,8 @@ export function SwipeToDelete({
       key={itemId}
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
+      // Leaves a drag to the right to the iOS back gesture.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       onSwipeableWillOpen={deleteItem}
       renderRightActions={() => (
         <View

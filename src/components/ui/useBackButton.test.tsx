@@ -1,12 +1,15 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, renderHook, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 
+import {ContentCoveredContext} from '@/providers/ContentCoveredContext';
 import {
   emitLifecycleStates,
   flushUpdates,
   pressButton,
 } from '@test/interactions';
 import {renderApp} from '@test/renderApp';
+
+import {useBackButton} from './useBackButton';
 
 let backListeners;
 
@@ -64,4 +67,16 @@ it('leaves the app while it is locked', async () => {
   await pressBack();
 
   expect(BackHandler.exitApp).toHaveBeenCalledTimes(1);
+});
+
+it('skips an overlay that mounts behind the lock', () => {
+  enableAndroidBack();
+  const onBack = jest.fn();
+  renderHook(() => useBackButton(onBack), {
+    wrapper: props => <ContentCoveredContext value {...props} />,
+  });
+
+  backListeners.forEach(listener => listener());
+
+  expect(onBack).not.toHaveBeenCalled();
 });

@@ -1,18 +1,21 @@
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Handles Android's Back button while mounted. The most recently mounted caller wins. */
+import {useIsContentCovered} from '@/providers/ContentCoveredContext';
+
+/** Handles Android's Back button while mounted and not covered by the lock. The most recently mounted caller wins. */
 export function useBackButton(onBack: () => unknown): void {
-  const handleBack = useEffectEvent(onBack);
+  const isCovered = useIsContentCovered();
+  const handleBack = useEffectEvent((): boolean => {
+    if (isCovered) return false;
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBack();
-        return true;
-      },
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBack(),
     );
     return () => subscription.remove();
   }, []);

@@ -2,4 +2,5 @@
 <resources>
   <color name="app_background">#0B1120</color>
   <color name="app_primary">#2DD4BF</color>
+  <color name="app_surface">#162032</color>
 </resources>

@@ -3,6 +3,7 @@
     <item name="colorPrimary">@color/app_primary</item>
     <item name="colorAccent">@color/app_primary</item>
     <item name="android:windowBackground">@color/app_background</item>
+    <item name="android:colorBackgroundFloating">@color/app_surface</item>
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     <item name="android:statusBarColor">@android:color/transparent</item>
     <item name="android:navigationBarColor">@android:color/transparent</item>
