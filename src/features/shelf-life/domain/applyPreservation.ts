@@ -5,7 +5,7 @@ const FROZEN_FOOD_ID = 'frozenFood';
 /** Above this, a food's days already assume its packaging: 缶ビール is beer. */
 const PERISHABLE_MAX_DAYS = 60;
 
-/** Adjusts `rule` for words such as 冷凍, 缶詰 and 乾燥 among `matchedRules`. */
+/** Adjusts `rule` for words such as 冷凍, 残り and 缶詰 among `matchedRules`. */
 export function applyPreservation(
   rule: ShelfLifeRule,
   matchedRules: ShelfLifeRule[],
@@ -19,9 +19,18 @@ export function applyPreservation(
     return {...rule, days, freezerDays: days, location: 'freezer'};
   }
 
-  if (rule.days > PERISHABLE_MAX_DAYS) return rule;
-  const preservationRule = matchedRules.find(
+  const preservationRules = matchedRules.filter(
     matchedRule => getKeywordKind(matchedRule) === 'preservation',
   );
-  return preservationRule ?? rule;
+  const readyToEatRule = preservationRules.find(
+    ({foodGroup}) => foodGroup === 'preparedDish',
+  );
+  if (readyToEatRule) {
+    return rule.days > readyToEatRule.days
+      ? {...readyToEatRule, icon: rule.icon}
+      : rule;
+  }
+
+  if (rule.days > PERISHABLE_MAX_DAYS) return rule;
+  return preservationRules[0] ?? rule;
 }

@@ -15,13 +15,17 @@ import {DRINKS, DRINK_WORDS, GENERIC_DRINKS} from './foods/drinks';
 import {DRIED_WORDS, DRY_GOODS, GRAINS_AND_NUTS} from './foods/dryGoods';
 import {FROZEN_FOODS, FROZEN_WORDS} from './foods/frozenFoods';
 import {FRUIT, FRUIT_WORDS} from './foods/fruit';
-import {GENERIC_FOODS, GENERIC_GOODS} from './foods/genericWords';
+import {GENERIC_FOODS, GENERIC_GOODS, OBJECT_WORDS} from './foods/genericWords';
 import {HOUSEHOLD_GOODS} from './foods/householdGoods';
 import {MEAT_WORDS, PROCESSED_MEATS, RAW_MEATS} from './foods/meat';
 import {DRIED_NOODLES, FRESH_NOODLES, NOODLE_WORDS} from './foods/noodles';
 import {PERSONAL_CARE_GOODS} from './foods/personalCare';
 import {PICKLES, PICKLING_WORDS} from './foods/pickles';
-import {COOKING_WORDS, PREPARED_DISHES} from './foods/preparedDishes';
+import {
+  COOKING_WORDS,
+  PREPARED_DISHES,
+  READY_TO_EAT_WORDS,
+} from './foods/preparedDishes';
 import {PROCESSED_SEAFOOD, RAW_SEAFOOD, SEAFOOD_WORDS} from './foods/seafood';
 import {BASIC_SEASONINGS, SAUCES_AND_OILS} from './foods/seasonings';
 import {FRESH_SWEETS, SNACKS} from './foods/snacks';
@@ -56,7 +60,8 @@ export const BUILT_IN_TABLES: FoodTable[] = [
   {foodGroup: 'noodle', keywordKind: 'product', rows: DRIED_NOODLES},
   {foodGroup: 'noodle', keywordKind: 'ingredient', rows: NOODLE_WORDS},
   {foodGroup: 'preparedDish', keywordKind: 'product', rows: PREPARED_DISHES},
-  {foodGroup: 'preparedDish', keywordKind: 'ingredient', rows: COOKING_WORDS},
+  {foodGroup: 'preparedDish', keywordKind: 'suffix', rows: COOKING_WORDS},
+  {foodGroup: 'preparedDish', keywordKind: 'preservation', rows: READY_TO_EAT_WORDS},
   {foodGroup: 'frozen', keywordKind: 'product', rows: FROZEN_FOODS},
   {foodGroup: 'frozen', keywordKind: 'preservation', rows: FROZEN_WORDS},
   {foodGroup: 'dryGoods', keywordKind: 'ingredient', rows: GRAINS_AND_NUTS},
@@ -78,6 +83,7 @@ export const BUILT_IN_TABLES: FoodTable[] = [
   {foodGroup: 'drink', keywordKind: 'brand', rows: DRINK_BRANDS},
   {foodGroup: 'other', keywordKind: 'generic', rows: GENERIC_FOODS},
   {foodGroup: 'nonFood', keywordKind: 'generic', rows: GENERIC_GOODS},
+  {foodGroup: 'nonFood', keywordKind: 'suffix', rows: OBJECT_WORDS},
   {foodGroup: 'nonFood', keywordKind: 'nonFood', rows: HOUSEHOLD_GOODS},
   {foodGroup: 'nonFood', keywordKind: 'nonFood', rows: PERSONAL_CARE_GOODS},
 ];

@@ -12,6 +12,7 @@ const KANJI_PATTERN = /[一-鿿]/;
 const FRAGMENT_KINDS: KeywordKind[] = [
   'unlistedCut',
   'preservation',
+  'suffix',
   'generic',
 ];
 

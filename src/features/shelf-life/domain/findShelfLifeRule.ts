@@ -1,3 +1,4 @@
+import {applyPastaTopping} from './applyPastaTopping';
 import {applyPreservation} from './applyPreservation';
 import {KEYWORD_KINDS} from './foodTable';
 import {getKeywordKind, isRawMeatOrFish} from './getKeywordKind';
@@ -75,6 +76,24 @@ function selectHeads(
   );
 }
 
+/** ベーコン炒め is a dish and ゼリー型 is an object, but クッキーサンド is still a snack. */
+function applySuffix(
+  rule: ShelfLifeRule,
+  keywords: KeywordToken[],
+  name: ParsedName,
+): ShelfLifeRule {
+  if (!rule.isFood || getKeywordKind(rule) === 'brand') return rule;
+  const suffix = selectHeads(keywords, name).find(
+    head =>
+      getKeywordKind(head.rule) === 'suffix' &&
+      name.separatorOffsets.has(head.end) &&
+      keywords.some(modifier => isCompound(modifier, head, name)),
+  );
+  if (!suffix || (suffix.rule.isFood && rule.foodGroup === 'snack'))
+    return rule;
+  return suffix.rule;
+}
+
 /**
  * Finds the rule for the product that `name` denotes. For frozen food the
  * result is a copy whose `days` and `location` are those of the freezer.
@@ -96,8 +115,11 @@ export function findShelfLifeRule(
   const heads = selectHeads(selectFirstKind(keywords), parsedName);
   const [longestHead] = heads.sort(compareTokens);
   if (!longestHead) return null;
+
+  const matchedRules = keywords.map(({rule}) => rule);
+  const productRule = applySuffix(longestHead.rule, keywords, parsedName);
   return applyPreservation(
-    longestHead.rule,
-    keywords.map(({rule}) => rule),
+    applyPastaTopping(productRule, matchedRules, index),
+    matchedRules,
   );
 }

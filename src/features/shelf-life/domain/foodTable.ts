@@ -18,6 +18,8 @@ export const KEYWORD_KINDS = [
   'ingredient',
   // 缶詰 in 国産野菜 缶詰
   'preservation',
+  // 炒め and 型, which win only directly after another keyword: ベーコン炒め
+  'suffix',
   // A category or a maker, such as 野菜 or カルビー
   'generic',
 ] as const;

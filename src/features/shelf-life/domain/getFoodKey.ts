@@ -12,13 +12,43 @@ const SINGLE_FOOD_KINDS: KeywordKind[] = [
   'ingredient',
 ];
 
+/** The other goods are categories: `medicine` covers both 目薬 and 胃腸薬. */
+const SINGLE_PRODUCT_GOODS_IDS = [
+  'toiletPaper',
+  'tissues',
+  'paperTowels',
+  'plasticWrap',
+  'aluminumFoil',
+  'bakingPaper',
+  'dishSoap',
+  'detergent',
+  'softener',
+  'bleach',
+  'toothpaste',
+  'sunscreen',
+  'diapers',
+  'masks',
+];
+
 const foodKeysByRules = new WeakMap<ShelfLifeRule[], Map<string, string>>();
+
+function isSingleProduct(rule: ShelfLifeRule): boolean {
+  return rule.isFood
+    ? SINGLE_FOOD_KINDS.includes(getKeywordKind(rule))
+    : SINGLE_PRODUCT_GOODS_IDS.includes(rule.foodId);
+}
+
+/** True for ポッキー and 目薬, but not for 剤, which ends many names. */
+function hasSpecificKeyword(rule: ShelfLifeRule): boolean {
+  const kind = getKeywordKind(rule);
+  return (kind === 'brand' || kind === 'nonFood') && rule.keyword.length > 1;
+}
 
 function createFoodKey(name: string, rules: ShelfLifeRule[]): string {
   const rule = findShelfLifeRule(name, rules);
-  return rule?.isFood && SINGLE_FOOD_KINDS.includes(getKeywordKind(rule))
-    ? `food:${rule.foodId}`
-    : `name:${normalizeText(name)}`;
+  if (rule && isSingleProduct(rule)) return `food:${rule.foodId}`;
+  if (rule && hasSpecificKeyword(rule)) return `keyword:${rule.keyword}`;
+  return `name:${normalizeText(name)}`;
 }
 
 /**

@@ -61,6 +61,6 @@ export const DRINK_BRANDS: FoodRow[] = [
   ['vegetableJuiceBrand', 120, 'pantry', null, 'juice', '野菜生活|野菜一日これ一本|1日分の野菜|一日分の野菜|充実野菜|Yasai Seikatsu'],
   ['coffeeBrand', 300, 'pantry', null, 'coffee', 'ネスカフェ|ゴールドブレンド|ブレンディ|ジョージア|クラフトボス|ボス|ワンダ|Nescafe|Blendy|Boss|Wonda'],
   ['beerBrand', 240, 'pantry', null, 'beer', 'スーパードライ|一番搾り生|キリン一番搾り|プレミアムモルツ|プレモル|黒ラベル|ヱビス|金麦|本麒麟|淡麗|のどごし生|クリアアサヒ|麦とホップ|スタイルフリー|オールフリー|ドライゼロ|Super Dry|Heineken'],
-  ['chuhaiBrand', 300, 'pantry', null, 'beer', '氷結|ほろよい|ストロングゼロ|檸檬堂|本搾り|Hyoketsu'],
+  ['chuhaiBrand', 300, 'pantry', null, 'beer', '氷結|ほろよい|ストロングゼロ|檸檬堂|本搾り|贅沢搾り|こだわり酒場|麒麟特製|鬼レモン|男梅サワー|ほろよいリプトン|カルピスサワー|のんある気分|翠ジンソーダ|Hyoketsu'],
   ['liquorBrand', 540, 'pantry', null, 'sake', '黒霧島|いいちこ|鏡月|角瓶|ブラックニッカ|ジムビーム|Kuro Kirishima'],
 ];

@@ -8,7 +8,7 @@ export const BREAD: FoodRow[] = [
   ['raisinBread', 4, 'pantry', 30, 'bread', 'レーズンパン|ぶどうパン|raisin bread'],
   ['hotDogRoll', 3, 'pantry', 30, 'bread', 'コッペパン|コッペ|ドッグロール|hot dog bun'],
   ['breadRoll', 4, 'pantry', 30, 'bread', 'ロールパン|バターロール|レーズンロール|テーブルロール|黒糖ロール|バンズ|bread roll|dinner roll|bun'],
-  ['baguette', 2, 'pantry', 30, 'baguette', 'フランスパン|バゲット|バタール|カンパーニュ|チャバタ|baguette|sourdough|ciabatta'],
+  ['baguette', 2, 'pantry', 30, 'baguette', 'フランスパン|バゲット|バタール|カンパーニュ|チャバタ|ベーコンエピ|リュスティック|パリジャン|baguette|sourdough|ciabatta'],
   ['focaccia', 3, 'pantry', 30, 'baguette', 'フォカッチャ|focaccia'],
   ['croissant', 3, 'pantry', 30, 'croissant', 'クロワッサン|ブリオッシュ|croissant|brioche'],
   ['danish', 3, 'pantry', 30, 'croissant', 'デニッシュ|danish|pastry'],

@@ -7,7 +7,7 @@ export const DRINKS: FoodRow[] = [
   ['soda', 180, 'pantry', null, 'softDrink', 'サイダー|ソーダ|炭酸飲料|スカッシュ|soda|cider|soft drink'],
   ['gingerAle', 180, 'pantry', null, 'softDrink', 'ジンジャーエール|ジンジャエール|ginger ale'],
   ['cola', 180, 'pantry', null, 'softDrink', 'コーラ|コカコーラ|ペプシ|cola|coke|pepsi'],
-  ['juice', 90, 'pantry', null, 'juice', 'ジュース|果汁|果汁飲料|ネクター|レモネード|juice|lemonade|coconut water'],
+  ['juice', 90, 'pantry', null, 'juice', 'ジュース|果汁|果汁飲料|ネクター|レモネード|トロピカーナ|ウェルチ|ミニッツメイド|バヤリース|juice|lemonade|coconut water'],
   ['appleJuice', 90, 'pantry', null, 'juice', 'りんごジュース|アップルジュース|apple juice'],
   ['orangeJuice', 30, 'fridge', null, 'juice', 'オレンジジュース|みかんジュース|orange juice'],
   ['vegetableJuice', 120, 'pantry', null, 'juice', '野菜ジュース|vegetable juice'],
@@ -37,7 +37,7 @@ export const DRINKS: FoodRow[] = [
   ['alcoholFreeBeer', 240, 'pantry', null, 'beer', 'ノンアルコールビール|ノンアルコール|ノンアル|alcohol-free beer'],
   ['chuhai', 300, 'pantry', null, 'beer', 'チューハイ|酎ハイ|サワー|カクテル|chuhai|cocktail'],
   ['highball', 300, 'pantry', null, 'beer', 'ハイボール|highball'],
-  ['sake', 300, 'pantry', null, 'sake', '日本酒|清酒|純米|純米酒|吟醸|大吟醸|本醸造|にごり酒|sake'],
+  ['sake', 300, 'pantry', null, 'sake', '日本酒|清酒|純米|純米酒|吟醸|大吟醸|本醸造|にごり酒|鬼ころし|白鶴|月桂冠|松竹梅|菊正宗|黄桜|八海山|獺祭|ワンカップ|sake'],
   ['makgeolli', 90, 'pantry', null, 'sake', 'マッコリ|makgeolli'],
   ['shaoxingWine', 730, 'pantry', null, 'sake', '紹興酒|shaoxing wine'],
   ['shochu', 730, 'pantry', null, 'sake', '焼酎|しょうちゅう|shochu|soju'],
@@ -51,7 +51,7 @@ export const DRINKS: FoodRow[] = [
   ['vodka', 1095, 'pantry', null, 'whisky', 'ウォッカ|vodka'],
   ['gin', 1095, 'pantry', null, 'whisky', 'ジン|gin'],
   ['rum', 1095, 'pantry', null, 'whisky', 'ラム酒|rum'],
-  ['liqueur', 730, 'pantry', null, 'whisky', '梅酒|うめしゅ|リキュール|果実酒|plum wine|liqueur|umeshu'],
+  ['liqueur', 730, 'pantry', null, 'whisky', '梅酒|うめしゅ|リキュール|果実酒|自家製梅酒|plum wine|liqueur|umeshu'],
 ];
 
 /** These win only at the end of a compound: ごぼう茶, not 抹茶プリン. */

@@ -2,10 +2,10 @@ import type {FoodRow} from '../foodTable';
 
 // prettier-ignore
 export const FRUIT: FoodRow[] = [
-  ['apple', 21, 'fridge', 30, 'apple', 'りんご|林檎|アップル|サンふじ|ふじ|王林|紅玉|ジョナゴールド|シナノスイート|シナノゴールド|つがる|秋映|apple'],
+  ['apple', 21, 'fridge', 30, 'apple', 'りんご|林檎|アップル|サンふじ|ふじ|王林|紅玉|ジョナゴールド|シナノスイート|シナノゴールド|つがる|秋映|ぐんま名月|陸奥|きおう|陽光|apple'],
   ['mandarin', 14, 'pantry', 30, 'tangerine', 'みかん|蜜柑|温州|mandarin|mandarin orange|tangerine|clementine|satsuma|mikan'],
   ['orange', 14, 'fridge', 30, 'tangerine', 'オレンジ|ネーブル|orange'],
-  ['japaneseCitrus', 14, 'fridge', 30, 'tangerine', '柑橘|清見|せとか|日向夏|晩柑|たんかん|紅まどんな|citrus'],
+  ['japaneseCitrus', 14, 'fridge', 30, 'tangerine', '柑橘|清見|せとか|日向夏|晩柑|たんかん|紅まどんな|はるみ|甘平|湘南ゴールド|セミノール|ミネオラ|マーコット|小夏|スイートスプリング|citrus'],
   ['dekopon', 14, 'fridge', 30, 'tangerine', 'デコポン|不知火|しらぬい|dekopon'],
   ['iyokan', 14, 'fridge', 30, 'tangerine', 'いよかん|伊予柑|iyokan'],
   ['ponkan', 14, 'fridge', 30, 'tangerine', 'ぽんかん|ponkan'],
@@ -26,7 +26,7 @@ export const FRUIT: FoodRow[] = [
   ['raspberry', 3, 'fridge', 90, 'blueberries', 'ラズベリー|ベリー|カシス|raspberry|berry'],
   ['blackberry', 3, 'fridge', 90, 'blueberries', 'ブラックベリー|blackberry'],
   ['cranberry', 21, 'fridge', 90, 'blueberries', 'クランベリー|cranberry'],
-  ['grapes', 6, 'fridge', 30, 'grapes', 'ぶどう|葡萄|グレープ|巨峰|ピオーネ|デラウェア|ナガノパープル|grape'],
+  ['grapes', 6, 'fridge', 30, 'grapes', 'ぶどう|葡萄|グレープ|巨峰|ピオーネ|デラウェア|ナガノパープル|ルビーロマン|スチューベン|甲斐路|クイーンニーナ|grape'],
   ['muscat', 7, 'fridge', 30, 'grapes', 'シャインマスカット|マスカット|muscat'],
   ['peach', 4, 'fridge', 30, 'peach', '桃|もも|白桃|黄桃|ピーチ|peach'],
   ['nectarine', 4, 'fridge', 30, 'peach', 'ネクタリン|nectarine'],
@@ -37,7 +37,7 @@ export const FRUIT: FoodRow[] = [
   ['pear', 7, 'fridge', 30, 'pear', '洋梨|洋なし|ラフランス|ルレクチェ|pear'],
   ['persimmon', 7, 'fridge', 30, 'tangerine', '柿|富有|persimmon'],
   ['kiwi', 14, 'fridge', 30, 'kiwi', 'キウイ|キウイフルーツ|キーウィ|ゼスプリ|サンゴールド|kiwi|kiwifruit'],
-  ['melon', 5, 'fridge', 30, 'melon', 'メロン|マスクメロン|melon|cantaloupe|honeydew'],
+  ['melon', 5, 'fridge', 30, 'melon', 'メロン|マスクメロン|ハネデュー|クインシー|melon|cantaloupe|honeydew'],
   ['watermelon', 5, 'fridge', 30, 'watermelon', 'すいか|西瓜|watermelon'],
   ['pineapple', 4, 'fridge', 30, 'pineapple', 'パイナップル|パインアップル|パイン|pineapple'],
   ['mango', 5, 'fridge', 30, 'mango', 'マンゴー|mango'],
@@ -60,5 +60,5 @@ export const FRUIT: FoodRow[] = [
 
 // prettier-ignore
 export const FRUIT_WORDS: FoodRow[] = [
-  ['otherFruit', 7, 'fridge', 30, 'apple', '果物|くだもの|フルーツ|果実|柑|なし|fruit'],
+  ['otherFruit', 7, 'fridge', 30, 'apple', '果物|くだもの|フルーツ|果実|柑|なし|あけび|アセロラ|ハスカップ|やまもも|fruit'],
 ];

@@ -19,7 +19,14 @@ export const GENERIC_FOODS: FoodRow[] = [
 // prettier-ignore
 export const GENERIC_GOODS: FoodRow[] = [
   ['otherGoods', 365, 'pantry', null, 'basket', '日用品|雑貨|用品|消耗品|詰め替え|詰替|つめかえ|詰換|本体|使い捨て|の香り|無香料|抗菌|花王|ライオン|ユニチャーム|小林製薬|エステー|ダイソー|household goods|refill|disposable|scented'],
-  ['otherSupplies', 365, 'pantry', null, 'package', '袋|箱|紙|シート|ネット|カバー|ボトル|カップ|バッグ|ボックス|スプレー|ジェル|カード|ペット|フック|bag|box|sheet|spray|gel|wrap|cup|plate|bowl|glass|card|pad|bottle'],
-  ['otherUtensil', 365, 'pantry', null, 'pan', '鍋|なべ|ざる|ボウル|グラス|プレート|トレー|pot|pan|utensil'],
-  ['otherPlant', 365, 'pantry', null, 'tulip', '花|苗|種|土|plant|seed'],
+  ['otherSupplies', 365, 'pantry', null, 'package', '袋|箱|ネット|ボトル|カップ|バッグ|ボックス|スプレー|ジェル|カード|ペット|bag|box|sheet|spray|gel|wrap|cup|card|pad|bottle'],
+  ['otherUtensil', 365, 'pantry', null, 'pan', '鍋|なべ|ざる|プレート|トレー|pot|utensil'],
+  ['otherPlant', 365, 'pantry', null, 'tulip', '花|種|土|plant|seed'],
+];
+
+/** After a food, these name an object: ゼリー型, but not 型抜きクッキー. */
+// prettier-ignore
+export const OBJECT_WORDS: FoodRow[] = [
+  ['otherKitchenware', 365, 'pantry', null, 'pan', 'キッチン雑貨|型|鉢|椀|ボウル|グラス|石|樽|網|ジャー|クーラー|棚|ラック|ボード|紙|シート|フィルム|カバー|ガード|フック|つぶし|の皮むき|水切り|kitchenware|pan|plate|bowl|glass|dish|tray|stand|board|stone|table|basket|cooler|jug|paddle|cover|mill|tank|keeper|saver'],
+  ['seedling', 365, 'pantry', null, 'seedling', '苗|の種|の土|栽培セット|栽培キット|seedling'],
 ];

@@ -29,7 +29,7 @@ export const RAW_MEATS: FoodRow[] = [
   ['skirtSteak', 3, 'fridge', 30, 'meat', 'ハラミ|サガリ|skirt steak'],
   ['seasonedMeat', 3, 'fridge', 30, 'meat', '味付け肉|味付肉|プルコギ|タッカルビ|marinated meat|bulgogi'],
   ['slicedMeat', 3, 'fridge', 30, 'meat', '薄切り肉|しゃぶしゃぶ|しゃぶ|すき焼き用|すき焼用|すきやき用|こま切れ|こま切|小間切|sliced meat|shabu shabu'],
-  ['tongue', 3, 'fridge', 30, 'meat', '牛タン|タン|豚タン|tongue'],
+  ['tongue', 3, 'fridge', 30, 'meat', '牛タン|タン|豚タン|ぎゅうたん|tongue'],
   ['chicken', 2, 'fridge', 30, 'poultry', '鶏肉|鶏|とり肉|鳥肉|とりにく|とり|若鶏|若鳥|若どり|わかどり|地鶏|どり|にわとり|チキン|chicken|poultry'],
   ['chickenThigh', 2, 'fridge', 30, 'poultry', '鶏もも肉|鶏もも|とりもも|とりもも肉|鳥もも|若鶏もも|若鶏もも肉|若どりもも|わかどりもも|とりももにく|chicken thigh'],
   ['chickenBreast', 2, 'fridge', 30, 'poultry', '鶏むね肉|鶏むね|鶏胸肉|鶏胸|とりむね|鳥むね|若鶏むね|若どりむね|むね肉|胸肉|むね|むねにく|chicken breast'],

@@ -3,11 +3,11 @@ import type {FoodRow} from '../foodTable';
 // prettier-ignore
 export const PICKLES: FoodRow[] = [
   ['kimchi', 21, 'fridge', 30, 'hotPepper', 'キムチ|カクテキ|こくうま|kimchi'],
-  ['umeboshi', 180, 'fridge', null, 'jar', '梅干し|梅干|うめぼし|梅ぼし|南高梅|小梅|はちみつ梅|しそ梅|かつお梅|カリカリ梅|ねり梅|梅肉|梅漬|umeboshi|pickled plum'],
+  ['umeboshi', 180, 'fridge', null, 'jar', '梅干し|梅干|うめぼし|梅ぼし|南高梅|小梅|はちみつ梅|しそ梅|かつお梅|カリカリ梅|ねり梅|梅肉|梅漬|自家製梅干|umeboshi|pickled plum'],
   ['takuan', 45, 'fridge', null, 'jar', 'たくあん|沢庵|たくわん|つぼ漬|いぶりがっこ|べったら|takuan|pickled radish'],
   ['lightPickles', 5, 'fridge', null, 'cucumber', '浅漬け|浅漬|あさづけ|一夜漬|お新香|おしんこ|千枚漬|白菜漬|asazuke'],
   ['branPickles', 5, 'fridge', null, 'cucumber', 'ぬか漬け|ぬか漬|糠漬|nukazuke'],
-  ['leafPickles', 14, 'fridge', 30, 'leafyGreen', '野沢菜|広島菜|pickled greens'],
+  ['leafPickles', 14, 'fridge', 30, 'leafyGreen', '野沢菜|広島菜|のざわな|ひろしまな|すぐき|pickled greens'],
   ['takana', 45, 'fridge', 60, 'leafyGreen', '高菜漬|高菜|たかな|takana'],
   ['fukujinzuke', 90, 'fridge', null, 'jar', '福神漬け|福神漬|ふくじんづけ|fukujinzuke'],
   ['shibazuke', 45, 'fridge', null, 'jar', 'しば漬け|しば漬|柴漬|しばづけ|きゅうりのキューちゃん|わさび漬|shibazuke'],

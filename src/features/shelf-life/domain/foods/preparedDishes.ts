@@ -7,14 +7,15 @@ export const PREPARED_DISHES: FoodRow[] = [
   ['sushi', 1, 'fridge', null, 'sushi', '寿司|すし|鮨|ずし|にぎり|握り|助六|sushi'],
   ['inariSushi', 1, 'fridge', null, 'sushi', 'いなり寿司|いなり|稲荷|inari sushi'],
   ['sushiRoll', 1, 'fridge', null, 'sushi', '巻き寿司|巻寿司|太巻|細巻|中巻|手巻|鉄火巻|かっぱ巻|納豆巻|サラダ巻|のり巻|海苔巻|恵方巻|キンパ|sushi roll'],
-  ['riceBowl', 1, 'fridge', null, 'rice', '丼|どんぶり|牛丼|親子丼|カツ丼|天丼|海鮮丼|うな重|かつ重|ビビンバ|ロコモコ|rice bowl|donburi'],
+  ['riceBowl', 1, 'fridge', null, 'rice', '丼|どんぶり|牛丼|親子丼|カツ丼|天丼|海鮮丼|うな重|かつ重|ビビンバ|ロコモコ|ポキボウル|ガパオ|カオマンガイ|ビビンパ|ルーローハン|ナシゴレン|ビリヤニ|ジャンバラヤ|クッパ|rice bowl|donburi|poke bowl'],
   ['cookedRice', 2, 'fridge', 30, 'rice', 'ごはん|ご飯|御飯|ライス|釜飯|釜めし|cooked rice|steamed rice'],
   ['redRice', 2, 'fridge', 30, 'rice', '赤飯|おこわ|ちまき|sekihan'],
   ['friedRice', 2, 'fridge', 30, 'rice', 'チャーハン|炒飯|焼き飯|焼飯|焼きめし|焼めし|チキンライス|パエリア|リゾット|ドライカレー|タコライス|fried rice|risotto|paella'],
   ['omeletteRice', 2, 'fridge', 30, 'rice', 'オムライス|omurice'],
   ['pilaf', 2, 'fridge', 30, 'rice', 'ピラフ|pilaf'],
-  ['curryRice', 2, 'fridge', 30, 'curry', 'カレーライス|カツカレー|ハヤシライス|手作りカレー|カレーの残り|残りのカレー|curry rice|leftover curry'],
-  ['sandwich', 1, 'fridge', null, 'sandwich', 'サンドイッチ|サンドウィッチ|ミックスサンド|たまごサンド|玉子サンド|ハムサンド|カツサンド|ツナサンド|レタスサンド|野菜サンド|フルーツサンド|チキンサンド|ホットサンド|ラップサンド|サンドイ|sandwich'],
+  ['curryRice', 2, 'fridge', 30, 'curry', 'カレーライス|カツカレー|ハヤシライス|curry rice'],
+  ['cookedCurry', 2, 'fridge', 30, 'curry', 'カレー|カリー|curry'],
+  ['sandwich', 1, 'fridge', null, 'sandwich', 'サンドイッチ|サンドウィッチ|ミックスサンド|たまごサンド|玉子サンド|ハムサンド|カツサンド|ツナサンド|レタスサンド|野菜サンド|フルーツサンド|チキンサンド|ホットサンド|ラップサンド|サンドイ|パニーニ|カスクート|バインミー|クロックムッシュ|sandwich'],
   ['burrito', 3, 'fridge', null, 'sandwich', 'ブリトー|タコス|burrito|taco'],
   ['hamburger', 1, 'fridge', null, 'hamburger', 'ハンバーガー|バーガー|hamburger|burger'],
   ['cornDog', 2, 'fridge', null, 'sausage', 'アメリカンドッグ|ホットドッグ|ホットドック|アメリカンドック|corn dog'],
@@ -50,8 +51,8 @@ export const PREPARED_DISHES: FoodRow[] = [
   ['doria', 2, 'fridge', 30, 'pan', 'ドリア|doria'],
   ['lasagna', 3, 'fridge', 30, 'pan', 'ラザニア|lasagna'],
   ['quiche', 3, 'fridge', 30, 'pan', 'キッシュ|quiche'],
-  ['pastaDish', 2, 'fridge', 30, 'spaghetti', 'ナポリタン|カルボナーラ|ペペロンチーノ|ボロネーゼ|明太子パスタ|たらこパスタ|冷製パスタ|クリームパスタ|ミートソーススパゲティ|たらこスパゲティ|たらこスパゲッティ|napolitan|carbonara'],
-  ['noodleDish', 1, 'fridge', null, 'noodles', 'ざるそば|ざるうどん|焼きうどん|焼うどん|ぶっかけうどん|とろろそば|たぬきそば|きつねそば|もりそば|かけそば|zaru soba'],
+  ['pastaDish', 2, 'fridge', 30, 'spaghetti', 'パスタ料理|ナポリタン|和風パスタ|スープパスタ|大盛パスタ|カルボナーラ|ペペロンチーノ|ボロネーゼ|明太子パスタ|たらこパスタ|冷製パスタ|クリームパスタ|ミートソーススパゲティ|たらこスパゲティ|たらこスパゲッティ|ペスカトーレ|ボンゴレ|アラビアータ|pasta dish|napolitan|carbonara'],
+  ['noodleDish', 1, 'fridge', null, 'noodles', 'ざるそば|ざるうどん|焼きうどん|焼うどん|ぶっかけうどん|とろろそば|たぬきそば|きつねそば|もりそば|かけそば|カレーうどん|冷やしうどん|冷やしそば|冷やしそうめん|冷しそうめん|焼きビーフン|zaru soba'],
   ['okonomiyaki', 2, 'fridge', 30, 'pancakes', 'お好み焼き|お好み焼|おこのみやき|もんじゃ|okonomiyaki'],
   ['chijimi', 3, 'fridge', 30, 'pancakes', 'チヂミ|korean pancake'],
   ['takoyaki', 2, 'fridge', 30, 'octopus', 'たこ焼き|たこ焼|たこやき|takoyaki'],
@@ -60,7 +61,7 @@ export const PREPARED_DISHES: FoodRow[] = [
   ['nikujaga', 3, 'fridge', 30, 'stew', '肉じゃが|nikujaga'],
   ['kinpira', 4, 'fridge', 30, 'stew', 'きんぴら|金平|kinpira'],
   ['braisedPork', 4, 'fridge', 30, 'stew', '角煮|ラフテー|braised pork'],
-  ['dressedDish', 3, 'fridge', null, 'salad', '和え物|おひたし|お浸し|白和え|ごま和え|胡麻和え|カルパッチョ|dressed vegetable|guacamole'],
+  ['dressedDish', 3, 'fridge', null, 'salad', '和え物|おひたし|お浸し|白和え|ごま和え|胡麻和え|カルパッチョ|バンバンジー|棒棒鶏|dressed vegetable|guacamole'],
   ['namul', 3, 'fridge', null, 'salad', 'ナムル|namul'],
   ['marinatedDish', 4, 'fridge', null, 'salad', 'マリネ|酢の物|なます|marinated dish'],
   ['hummus', 7, 'fridge', null, 'salad', 'フムス|hummus'],
@@ -68,17 +69,26 @@ export const PREPARED_DISHES: FoodRow[] = [
   ['mapoTofu', 2, 'fridge', 21, 'pan', '麻婆豆腐|マーボー豆腐|マーボー|麻婆|mapo tofu'],
   ['sweetAndSourPork', 3, 'fridge', 21, 'pan', '酢豚|sweet and sour pork'],
   ['chiliShrimp', 2, 'fridge', 21, 'pan', 'エビチリ|chili shrimp'],
-  ['grilledDish', 2, 'fridge', 21, 'pan', '焼き魚|焼魚|塩焼|生姜焼|しょうが焼|西京焼|ホイル焼き|ホイル焼|パン粉焼き|パン粉焼|香草焼き|grilled fish'],
+  ['grilledDish', 2, 'fridge', 21, 'pan', '焼き魚|焼魚|塩焼|生姜焼|しょうが焼|西京焼|ホイル焼き|ホイル焼|パン粉焼き|パン粉焼|香草焼き|アヒージョ|ピカタ|grilled fish'],
   ['oden', 10, 'fridge', null, 'oden', 'おでん|oden'],
-  ['stew', 3, 'fridge', 30, 'stew', 'シチュー|ポトフ|stew'],
+  ['stew', 3, 'fridge', 30, 'stew', 'シチュー|ポトフ|ラタトゥイユ|チリコンカン|ストロガノフ|ボルシチ|アクアパッツァ|ブイヤベース|サムゲタン|stew'],
+  ['cookedSoup', 3, 'fridge', 30, 'bowl', 'スープ|ポタージュ|ミネストローネ|クラムチャウダー|soup|chowder'],
+  ['cookedMisoSoup', 2, 'fridge', null, 'bowl', 'みそ汁|味噌汁|みそしる|miso soup'],
   ['porkSoup', 3, 'fridge', 30, 'stew', '豚汁|とん汁|けんちん汁|tonjiru'],
   ['hotPot', 2, 'fridge', 30, 'stew', '鍋セット|すき焼き|すき焼|すきやき|寄せ鍋|もつ鍋|キムチ鍋|ちゃんこ|水炊き|チゲ|スンドゥブ|hot pot|sukiyaki'],
   ['bakedSweetPotato', 3, 'fridge', 30, 'sweetPotato', '焼き芋|焼芋|焼きいも|焼いも|やきいも|大学芋|大学いも|baked sweet potato'],
-  ['deliDish', 2, 'fridge', 30, 'plate', '惣菜|総菜|そうざい|おかず|オードブル|おせち|作り置き|残り物|揚げ出し豆腐|deli dish|leftover|takeout'],
+  ['sideDish', 2, 'fridge', 30, 'plate', 'おかず|オードブル|おせち|揚げ出し豆腐|肉豆腐|side dish'],
+];
+
+/** These shorten the days of any food in the same name: パスタの残り. */
+// prettier-ignore
+export const READY_TO_EAT_WORDS: FoodRow[] = [
+  ['deliDish', 2, 'fridge', 30, 'plate', '惣菜|総菜|そうざい|deli dish|takeout'],
+  ['homeCookedDish', 3, 'fridge', 30, 'plate', '作り置き|作りおき|つくりおき|残り物|残り|食べかけ|昨日|手作り|自家製|ゆでた|茹でた|home-cooked dish|leftover|homemade|cooked'],
 ];
 
 /** These win only at the end of a compound: かぼちゃ煮, not 素焼きアーモンド. */
 // prettier-ignore
 export const COOKING_WORDS: FoodRow[] = [
-  ['cookedDish', 3, 'fridge', 30, 'pan', '調理済みの料理|焼き|焼|煮|煮込み|揚げ|揚|あげ|炒め|炒|和え|あえ|蒸し|蒲焼|かば焼|照り焼き|てりやき|南蛮漬け|南蛮漬|あんかけ|ソテー|グリル|ムニエル|飯|めし|汁|巻|巻き|サンド|天|cooked dish|grilled|fried|cooked'],
+  ['cookedDish', 3, 'fridge', 30, 'pan', '調理済みの料理|焼き|焼|煮|煮込み|揚げ|揚|あげ|炒め|炒|和え|あえ|蒸し|蒲焼|かば焼|照り焼き|てりやき|南蛮漬け|南蛮漬|あんかけ|ソテー|グリル|ムニエル|飯|めし|汁|巻|巻き|サンド|天|うま煮|そぼろ煮|甘辛煮|煮びたし|揚げびたし|照焼|照り焼|黒酢あん|甘酢あん|cooked dish|grilled|fried'],
 ];

@@ -4,7 +4,7 @@ import type {FoodRow} from '../foodTable';
 export const SOY_FOODS: FoodRow[] = [
   ['tofu', 5, 'fridge', 30, 'tofu', '豆腐|とうふ|どうふ|豆富|冷奴|冷ややっこ|tofu|bean curd'],
   ['packedTofu', 21, 'fridge', 30, 'tofu', '充填豆腐|充てん豆腐|packed tofu'],
-  ['silkenTofu', 5, 'fridge', 30, 'tofu', '絹ごし豆腐|絹豆腐|絹とうふ|絹ごし|きぬごし|きぬとうふ|きぬどうふ|silken tofu'],
+  ['silkenTofu', 5, 'fridge', 30, 'tofu', '絹ごし豆腐|絹豆腐|絹とうふ|絹ごし|きぬごし|きぬとうふ|きぬどうふ|絹3P|絹3個|絹こし|silken tofu'],
   ['firmTofu', 5, 'fridge', 30, 'tofu', '木綿豆腐|もめん豆腐|木綿とうふ|木綿|もめん|firm tofu'],
   ['grilledTofu', 5, 'fridge', 30, 'tofu', '焼き豆腐|焼豆腐|grilled tofu'],
   ['sesameTofu', 21, 'fridge', null, 'tofu', 'ごま豆腐|胡麻豆腐|ごまどうふ|ごまとうふ|sesame tofu'],
@@ -15,6 +15,7 @@ export const SOY_FOODS: FoodRow[] = [
   ['natto', 8, 'fridge', 60, 'beans', '納豆|なっとう|なっとー|ひきわり|金のつぶ|おかめ納豆|極小粒|natto'],
   ['okara', 3, 'fridge', 30, 'beans', 'おから|卯の花|うの花|okara'],
   ['yuba', 5, 'fridge', 30, 'tofu', '湯葉|ゆば|yuba|tofu skin'],
+  ['freshWheatGluten', 4, 'fridge', 30, 'tofu', '生麩|なまふ|fresh wheat gluten'],
   ['soyMilk', 60, 'pantry', null, 'milk', '豆乳|とうにゅう|ソイミルク|豆乳飲料|調製豆乳|無調整豆乳|soy milk|soya milk'],
   ['plantMilk', 120, 'pantry', null, 'milk', 'アーモンドミルク|アーモンド効果|オーツミルク|ライスミルク|almond milk|oat milk|rice milk'],
   ['tempeh', 14, 'fridge', 90, 'beans', 'テンペ|tempeh'],

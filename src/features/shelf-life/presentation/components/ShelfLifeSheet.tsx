@@ -3,8 +3,8 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {ControlledTextField, SwitchRow} from '@/components/form';
-import {Button, Card, Sheet, Text} from '@/components/ui';
+import {ControlledTextField, SheetActions, SwitchRow} from '@/components/form';
+import {Card, Sheet, Text} from '@/components/ui';
 
 import {getFoodName} from '../../domain/food';
 import {
@@ -70,21 +70,13 @@ export function ShelfLifeSheet(props: ShelfLifeFormOptions): ReactNode {
           onChange={isFoodField.onChange}
         />
       </Card>
-      <View className="flex-row gap-3">
-        {food?.rule.isUserEdited && (
-          <Button
-            label={t(food.rule.builtIn ? 'shelfLife.reset' : 'common.delete')}
-            variant={food.rule.builtIn ? 'outline' : 'destructive'}
-            className="flex-1"
-            onPress={() => removeUserRule(food)}
-          />
-        )}
-        <Button
-          label={t('common.save')}
-          className="flex-1"
-          onPress={submitForm}
-        />
-      </View>
+      <SheetActions
+        deleteLabel={food?.rule.builtIn ? t('shelfLife.reset') : undefined}
+        onSave={submitForm}
+        onDelete={
+          food?.rule.isUserEdited ? () => removeUserRule(food) : undefined
+        }
+      />
     </Sheet>
   );
 }
