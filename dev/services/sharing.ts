@@ -8,7 +8,8 @@ export function createSharing(fileSystem: FileSystem): Sharing {
   return {
     async shareFile(path: string): Promise<ShareResult> {
       downloadFile(fileSystem, path);
-      return 'shared';
+      // As on Android, the browser does not report what became of the file.
+      return 'unknown';
     },
 
     async shareText(text: string): Promise<ShareResult> {

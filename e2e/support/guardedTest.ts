@@ -17,20 +17,25 @@ const ALLOWED_MESSAGE_PREFIXES = [
 ];
 
 /** Fails on an external request, a page error, or a console error or warning. */
+export async function runGuarded(
+  context: BrowserContext,
+  runTest: () => Promise<void>,
+): Promise<void> {
+  const problems: string[] = [];
+  await blockExternalRequests(context, problems);
+  await disableWebSockets(context, problems);
+  recordErrors(context, problems);
+
+  await runTest();
+
+  expect(
+    problems,
+    'External requests, page errors and console messages',
+  ).toEqual([]);
+}
+
 export const guardedTest = baseTest.extend({
-  context: async ({context}, provide) => {
-    const problems: string[] = [];
-    await blockExternalRequests(context, problems);
-    await disableWebSockets(context, problems);
-    recordErrors(context, problems);
-
-    await provide(context);
-
-    expect(
-      problems,
-      'External requests, page errors and console messages',
-    ).toEqual([]);
-  },
+  context: ({context}, provide) => runGuarded(context, () => provide(context)),
 });
 
 async function blockExternalRequests(
