@@ -102,9 +102,12 @@ export const INITIAL_SCHEMA = [
     createdAt TEXT NOT NULL,
     CHECK (fixedRuleId IS NULL OR fixedMonth IS NOT NULL)
   ) STRICT`,
-  'CREATE INDEX entriesByDate ON entries (date, createdAt, id)',
+  // The list order, then the columns that a search reads to reject an entry.
+  'CREATE INDEX entriesByDate ON entries (date, createdAt, id, searchText, receiptId, categoryId)',
   // Covers every monthly and yearly total.
   'CREATE INDEX entryTotalsByDate ON entries (date, kind, purpose, categoryId, paymentMethodId, amount)',
+  // Covers the totals by category.
+  'CREATE INDEX entriesByCategory ON entries (categoryId, date, kind, purpose, amount)',
   'CREATE INDEX entriesByReceipt ON entries (receiptId) WHERE receiptId IS NOT NULL',
   'CREATE UNIQUE INDEX entriesByFixedRule ON entries (fixedRuleId, fixedMonth) WHERE fixedRuleId IS NOT NULL',
   'CREATE INDEX entriesByImportBatch ON entries (importBatchId) WHERE importBatchId IS NOT NULL',

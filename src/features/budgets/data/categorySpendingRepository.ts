@@ -13,6 +13,8 @@ export async function getSpendingByCategory(
   let query = database
     .selectFrom('entries')
     .select(['categoryId', SPENDING_SUM.as('spending')])
+    // Always true. SQLite then seeks `entriesByCategory` per category and needs no sort.
+    .where('categoryId', 'in', database.selectFrom('categories').select('id'))
     .where(isEntryInRange(range))
     .groupBy('categoryId');
   if (purpose) query = query.where('purpose', '=', purpose);

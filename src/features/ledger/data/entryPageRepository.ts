@@ -65,6 +65,8 @@ export async function getEntryPage(
   const entries = await listNewestEntries(
     cursor ? startAfterCursor(query, cursor) : query,
   );
+  if (entries.length === 0) return {entries, dayTotals: [], nextCursor: null};
+
   const dates = [...new Set(entries.map(entry => entry.date))];
   return {
     entries,
