@@ -131,6 +131,7 @@ test('shopping', async ({page, t, language, captureScreen}) => {
   await getField(page, t('shopping.move.price', {name: salmon})).fill('398');
   await getButton(page, t('shopping.move.confirm', {itemCount: 2})).click();
   await page.getByRole('alert').click();
+  await captureScreen('kitchen-shopping-moved');
 
   await page.getByRole('checkbox', {name: onions}).click();
   await getField(page, t('shopping.addItem')).fill(prefix);

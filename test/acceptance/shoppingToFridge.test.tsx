@@ -18,9 +18,7 @@ beforeEach(async () => {
 it('puts the checked eggs in the fridge for 14 days', async () => {
   await openTab('Fridge');
 
-  expect(
-    screen.getByRole('button', {name: 'eggs, 1, Feb 2'}),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'eggs, Feb 2'})).toBeOnTheScreen();
 });
 
 it('leaves only the unchecked bread on the list', () => {

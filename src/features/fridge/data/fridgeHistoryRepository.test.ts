@@ -60,6 +60,14 @@ it('merges a part back on undo', async () => {
   ).toEqual([eggs]);
 });
 
+it('returns an item to stock on undo after it was closed twice', async () => {
+  await closeEggs();
+
+  await undoCloseFridgeItem(database, await closeEggs());
+
+  expect(await listInStockItems(database)).toEqual([eggs]);
+});
+
 it('filters the history by status', async () => {
   await closeEggs({quantity: 1, status: 'usedUp'});
   await closeEggs({quantity: 2, status: 'discarded'});

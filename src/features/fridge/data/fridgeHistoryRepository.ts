@@ -64,7 +64,9 @@ export async function undoCloseFridgeItem(
   database: Database,
   {originalItem, partId}: CloseResult,
 ): Promise<void> {
-  await updateFridgeItem(database, originalItem.id, originalItem);
+  const {id, quantity, price} = originalItem;
+  await updateFridgeItem(database, id, {quantity, price});
+  await restoreFridgeItem(database, id);
   if (partId !== null) await deleteFridgeItems(database, [partId]);
 }
 

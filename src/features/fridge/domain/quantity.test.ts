@@ -1,4 +1,4 @@
-import {formatMeasure, parseQuantity} from './quantity';
+import {formatItemQuantity, formatMeasure, parseQuantity} from './quantity';
 
 it.each([
   ['2', 2],
@@ -23,3 +23,14 @@ it.each([
 ])('formats the unit %j', (unit, expected) => {
   expect(formatMeasure({quantity: 3, unit})).toBe(expected);
 });
+
+it.each([
+  [1, '', ''],
+  [2, '', '×2'],
+  [1, '本', '1本'],
+])(
+  'formats %d with the unit %j as %j beside a name',
+  (quantity, unit, expected) => {
+    expect(formatItemQuantity({quantity, unit})).toBe(expected);
+  },
+);

@@ -45,3 +45,9 @@ export function formatMeasure({quantity, unit}: Measure): string {
     ? `${quantity} ${unit}`
     : `${quantity}${unit}`;
 }
+
+/** The text beside an item's name: `300 g`, `×2`, or nothing for one item without a unit. */
+export function formatItemQuantity(measure: Measure): string {
+  if (measure.unit !== '') return formatMeasure(measure);
+  return measure.quantity === 1 ? '' : `×${measure.quantity}`;
+}

@@ -3,12 +3,14 @@ import type {TFunction} from 'i18next';
 import {formatYen} from '@/utils/money';
 
 import type {FridgeItem} from '../domain/fridgeItem';
-import {formatMeasure} from '../domain/quantity';
+import {formatItemQuantity} from '../domain/quantity';
 
-/** `10 pcs · ¥300` */
+/** `10 pcs · ¥300`. Empty for one item without a unit or a price. */
 export function formatMeasureAndPrice(item: FridgeItem, t: TFunction): string {
-  const measure = formatMeasure(item);
-  return item.price === null
-    ? measure
-    : measure + t('common.separator') + formatYen(item.price);
+  return [
+    formatItemQuantity(item),
+    item.price !== null && formatYen(item.price),
+  ]
+    .filter(Boolean)
+    .join(t('common.separator'));
 }

@@ -40,10 +40,15 @@ export function FridgeItemSheet({
     <Sheet title={item.name} onClose={onClose}>
       <Card>
         <ListRow
-          title={formatMeasureAndPrice(item, t)}
-          subtitle={t('fridge.item.bestBefore', {
+          title={t('fridge.item.bestBefore', {
             date: formatDate(item.bestBefore),
           })}
+          subtitle={[
+            t(`locations.${item.location}`),
+            formatMeasureAndPrice(item, t),
+          ]
+            .filter(Boolean)
+            .join(t('common.separator'))}
           leading={<FoodIcon name={item.name} />}
           trailing={expiry.color !== 'muted' && <Badge {...expiry} />}
         />

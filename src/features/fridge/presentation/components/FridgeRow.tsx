@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,7 @@ import {Badge, Icon, Text, Touchable} from '@/components/ui';
 import {FoodIcon} from '@/features/shelf-life/presentation/components/FoodIcon';
 
 import type {ClosedStatus, FridgeItem} from '../../domain/fridgeItem';
-import {formatMeasure} from '../../domain/quantity';
+import {formatItemQuantity} from '../../domain/quantity';
 import {useExpiry, type ExpiryColor} from '../hooks/useExpiry';
 
 const TINT_CLASSES: Record<ExpiryColor, string> = {
@@ -36,7 +37,16 @@ export function FridgeRow({
 }: FridgeRowProps): ReactNode {
   const {t} = useTranslation();
   const expiry = useExpiry(item.bestBefore);
-  const quantity = formatMeasure(item);
+  const quantity = formatItemQuantity(item);
+  const isFrozen = item.location === 'freezer';
+  const label = [
+    item.name,
+    quantity,
+    isFrozen && t('locations.freezer'),
+    expiry.label,
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <View className="mb-1.5 rounded-card bg-surface">
@@ -44,11 +54,7 @@ export function FridgeRow({
         testID={`fridge-row-${expiry.color}`}
         className={`flex-row rounded-card border pr-1 ${TINT_CLASSES[expiry.color]}`}>
         <Touchable
-          aria-label={t('fridge.rowLabel', {
-            name: item.name,
-            quantity,
-            expiry: expiry.label,
-          })}
+          aria-label={label}
           className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-2.5 pl-2.5"
           onPress={onOpen}>
           <FoodIcon name={item.name} />
@@ -65,7 +71,10 @@ export function FridgeRow({
                 {quantity}
               </Text>
             </View>
-            <Badge {...expiry} className="max-w-full self-start" />
+            <View className="flex-row items-center gap-1.5">
+              <Badge {...expiry} className="shrink" />
+              {isFrozen && <Icon icon={Snowflake} color="primary" size={15} />}
+            </View>
           </View>
         </Touchable>
         {ACTIONS.map(({status, icon, color}) => (

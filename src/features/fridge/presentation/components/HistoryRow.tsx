@@ -39,7 +39,7 @@ export function HistoryRow({
       <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <ListRow
           title={item.name}
-          subtitle={formatMeasureAndPrice(item, t)}
+          subtitle={formatMeasureAndPrice(item, t) || undefined}
           leading={<FoodIcon name={item.name} />}
           trailing={
             <View className="-mr-2 flex-row items-center">

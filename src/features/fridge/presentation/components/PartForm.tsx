@@ -71,18 +71,18 @@ export function PartForm({item, onCloseItem}: PartFormProps): ReactNode {
           </View>
         }
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('fridge.part.use')}
           icon={Check}
-          className="flex-1"
+          className="min-w-[40%] grow"
           onPress={() => submitForm('usedUp')}
         />
         <Button
           label={t('fridge.part.discard')}
           icon={Trash}
           variant="outline"
-          className="flex-1"
+          className="min-w-[40%] grow"
           onPress={() => submitForm('discarded')}
         />
       </View>

@@ -28,7 +28,14 @@ export function FridgeItemFormScreen({
     <QueryScreen query={rulesQuery} title={title}>
       {rules => (
         <QueryScreen query={itemQuery} title={title}>
-          {item => <FridgeItemForm title={title} item={item} rules={rules} />}
+          {item => (
+            <FridgeItemForm
+              key={item?.id}
+              title={title}
+              item={item}
+              rules={rules}
+            />
+          )}
         </QueryScreen>
       )}
     </QueryScreen>

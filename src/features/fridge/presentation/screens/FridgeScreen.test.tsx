@@ -73,7 +73,7 @@ it('keeps the remainder after a part is discarded', async () => {
   await pressButton('Throw away');
 
   expect(
-    screen.getByRole('button', {name: 'Eggs, 8, Feb 2'}),
+    screen.getByRole('button', {name: 'Eggs, ×8, Feb 2'}),
   ).toBeOnTheScreen();
 });
 
@@ -104,7 +104,7 @@ it('makes a thawed item due tomorrow', async () => {
   await pressButton(/^Thaw/);
 
   expect(
-    screen.getByRole('button', {name: 'Shrimp, 1, 1 day left'}),
+    screen.getByRole('button', {name: 'Shrimp, 1 day left'}),
   ).toBeOnTheScreen();
 });
 
@@ -118,6 +118,14 @@ it('shows an edit in the list', async () => {
 
   expect(
     screen.getByRole('button', {name: 'Milk, 1 L, Jan 26'}),
+  ).toBeOnTheScreen();
+});
+
+it('says that an item is in the freezer', async () => {
+  await renderFridge(SHRIMP);
+
+  expect(
+    screen.getByRole('button', {name: 'Shrimp, Freezer, Feb 18'}),
   ).toBeOnTheScreen();
 });
 
@@ -146,7 +154,5 @@ it('restores an item from the history', async () => {
   await pressButton('Put Milk back');
   await pressButton('Back');
 
-  expect(
-    screen.getByRole('button', {name: 'Milk, 1, Jan 26'}),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Milk, Jan 26'})).toBeOnTheScreen();
 });

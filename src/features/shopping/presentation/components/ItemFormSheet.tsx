@@ -2,10 +2,9 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {ControlledTextField} from '@/components/form';
-import {Button, Sheet} from '@/components/ui';
+import {ControlledTextField, SheetActions} from '@/components/form';
+import {Sheet} from '@/components/ui';
 
 import {
   createUniqueInputSchema,
@@ -61,21 +60,7 @@ export function ItemFormSheet({
         autoCapitalize="none"
       />
       {children}
-      <View className="flex-row gap-3">
-        {onDelete && (
-          <Button
-            label={t('common.delete')}
-            variant="destructive"
-            className="flex-1"
-            onPress={onDelete}
-          />
-        )}
-        <Button
-          label={t('common.save')}
-          className="flex-1"
-          onPress={handleSubmit(onSave)}
-        />
-      </View>
+      <SheetActions onSave={handleSubmit(onSave)} onDelete={onDelete} />
     </Sheet>
   );
 }

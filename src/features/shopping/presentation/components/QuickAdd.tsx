@@ -13,13 +13,15 @@ import {StapleChips} from './StapleChips';
 /** The text field, above the staples or the names that complete its text. */
 export function QuickAdd(props: QuickAddOptions): ReactNode {
   const {t} = useTranslation();
-  const {inputRef, error, suggestions, changeText, submitText} =
+  const {inputRef, inputKey, text, error, suggestions, changeText, submitText} =
     useQuickAdd(props);
 
   return (
     <View className="gap-2.5 px-5 pb-1">
       <TextField
+        key={inputKey}
         ref={inputRef}
+        defaultValue={text}
         label={t('shopping.addItem')}
         isLabelHidden
         placeholder={t('shopping.addItem')}

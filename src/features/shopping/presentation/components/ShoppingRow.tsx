@@ -30,7 +30,12 @@ export function ShoppingRow({
   const {t} = useTranslation();
   const stockLabel =
     stock &&
-    t(`shopping.inStock.${stock.location}`, {quantity: formatMeasure(stock)});
+    t(`shopping.inStock.${stock.location}`, {
+      quantity:
+        stock.unit === ''
+          ? t('shopping.unitlessQuantity', {quantity: stock.quantity})
+          : formatMeasure(stock),
+    });
   const label = [
     item.name,
     item.quantity,
@@ -79,7 +84,7 @@ export function ShoppingRow({
               variant="label"
               color="muted"
               numberOfLines={2}
-              className="max-w-20 text-right">
+              className="max-w-[35%] text-right">
               {item.quantity}
             </Text>
           </Touchable>

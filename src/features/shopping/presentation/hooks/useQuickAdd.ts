@@ -24,6 +24,9 @@ export interface QuickAddOptions {
 
 interface QuickAddState {
   inputRef: RefObject<TextInput | null>;
+  /** Changes after a failed save, to remount the input with `text`. */
+  inputKey: number;
+  text: string;
   error: string | undefined;
   suggestions: string[];
   changeText(text: string): void;
@@ -40,6 +43,7 @@ export function useQuickAdd({
   const {staples, inStockItems, usedUpItems} = overview;
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
+  const [inputKey, setInputKey] = useState(0);
   const [error, setError] = useState<string>();
   const {name, quantity} = parseShoppingText(text);
   const deferredName = useDeferredValue(name);
@@ -64,11 +68,14 @@ export function useQuickAdd({
       quantity,
     });
     if (!result.success) return setError(result.error.issues[0]?.message);
-    if (await onAdd(result.data)) {
-      inputRef.current?.clear();
-      changeText('');
-    }
+
+    // Clearing after the save would erase the start of the next item.
+    inputRef.current?.clear();
+    changeText('');
+    if (await onAdd(result.data)) return;
+    setText(text);
+    setInputKey(key => key + 1);
   }
 
-  return {inputRef, error, suggestions, changeText, submitText};
+  return {inputRef, inputKey, text, error, suggestions, changeText, submitText};
 }

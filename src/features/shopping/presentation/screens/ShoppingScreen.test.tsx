@@ -42,6 +42,27 @@ it('keeps the typed quantity when a suggestion is chosen', async () => {
   expect(screen.getByRole('button', {name: '牛乳, 2本'})).toBeOnTheScreen();
 });
 
+it('keeps text that is typed while the previous item is saved', async () => {
+  await renderShopping();
+  await enterText('Add an item', 'Milk');
+
+  fireEvent(screen.getByLabelText('Add an item'), 'submitEditing');
+  fireEvent.changeText(screen.getByLabelText('Add an item'), 'Bread');
+  await flushUpdates();
+  await pressButton('Add');
+
+  expect(screen.getByRole('checkbox', {name: 'Bread'})).toBeOnTheScreen();
+});
+
+it('keeps the typed text when saving it fails', async () => {
+  const {services} = await renderShopping();
+  services.sqlEngine.failNextStatement(/insert into "shoppingItems"/);
+
+  await addItem('Milk 2');
+
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('Milk 2');
+});
+
 it('rejects a name over 60 characters', async () => {
   await renderShopping();
 
@@ -143,13 +164,21 @@ describe('the move sheet', () => {
     ]);
   });
 
-  it('only removes an item whose fridge toggle is off', async () => {
-    const {database} = await openSheetWithMilk();
+  it('removes an item whose fridge toggle is off from the list', async () => {
+    await openSheetWithMilk();
 
     await pressByRole('checkbox', 'Put Milk in the fridge');
     await pressButton('Remove from the list');
 
     expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
+  });
+
+  it('does not stock an item whose fridge toggle is off', async () => {
+    const {database} = await openSheetWithMilk();
+
+    await pressByRole('checkbox', 'Put Milk in the fridge');
+    await pressButton('Remove from the list');
+
     expect(await listInStockItems(database)).toEqual([]);
   });
 
