@@ -10,6 +10,10 @@ it('keeps a negative number numeric', () => {
   expect(formatCsv([[-300]])).toBe('\uFEFF-300\r\n');
 });
 
+it('removes control characters from every text cell', () => {
+  expect(formatCsv([['Pe\u0001ts', '\u001b=1']])).toBe(`\uFEFFPets,"'=1"\r\n`);
+});
+
 it.each(['=1+1', '+81', '-5%', '@home', '=A1\nB1'])(
   'escapes the formula %j',
   text => {

@@ -9,11 +9,25 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠\t\r]/;
 
+/** Matches an escape character in pasted text. With one, import does not recognize the file as UTF-8. */
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/gu;
+
 export type CsvRow = (string | number)[];
+
+function removeControlCharacters(row: CsvRow): CsvRow {
+  return row.map(cell =>
+    typeof cell === 'string'
+      ? cell.replace(CONTROL_CHARACTER_PATTERN, '')
+      : cell,
+  );
+}
 
 /** Text that looks like a formula gets a leading apostrophe. Numbers are written as they are. */
 export function formatCsv(rows: CsvRow[]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, {escapeFormulae: FORMULA_PATTERN})}\r\n`;
+  const text = Papa.unparse(rows.map(removeControlCharacters), {
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
 
 /** Removes the apostrophe that `formatCsv` added. */

@@ -117,6 +117,18 @@ it('adds nothing from an export whose category was renamed since', async () => {
   ).toBe(0);
 });
 
+it("adds a spreadsheet's row that differs only in a new payment method", async () => {
+  const header = 'Date,Kind,Amount,Category,Payment method';
+  await importFiles(database, [
+    header,
+    '2026-01-05,Expense,180,Transport,Suica',
+  ]);
+
+  expect(
+    await countNewEntries([header, '2026-01-05,Expense,180,Transport,PASMO']),
+  ).toBe(1);
+});
+
 it('keeps the fingerprint format stable, because entries store it', async () => {
   const {entries} = await planFiles(database, [ZAIM_HEADER, FARE]);
 

@@ -15,6 +15,8 @@ import {buildExportRows} from '../domain/exportRows';
 import type {EntrySummary} from '../domain/importPlan';
 import {SUMMARY_COLUMNS} from './summaryColumns';
 
+type ExportStep = 'readEntries' | 'writeFile';
+
 /** Null when no entry matches `filter`. */
 export async function getExportSummary(
   database: Database,
@@ -37,7 +39,7 @@ export async function exportLedgerCsv(
   database: Database,
   filter: EntryFilter,
   t: TFunction,
-  onProgress?: ProgressListener<'readEntries' | 'writeFile'>,
+  onProgress?: ProgressListener<ExportStep>,
 ): Promise<string> {
   await onProgress?.('readEntries', 0);
   const options = await getEntryOptions(database);

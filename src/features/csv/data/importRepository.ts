@@ -7,6 +7,7 @@ import {createEntries} from '@/features/ledger/data/entryRepository';
 import type {EntryInput, EntryOrigin} from '@/features/ledger/domain/entry';
 import type {IsoDate} from '@/utils/dates';
 import type {ProgressListener} from '@/utils/progress';
+import {splitIntoBatches} from '@/utils/splitIntoBatches';
 
 import type {ImportPlan, ParsedFile, PlannedEntry} from '../domain/importPlan';
 import type {NameMapping} from '../domain/nameMapping';
@@ -100,16 +101,13 @@ export async function applyImport(
     );
   }
 
-  for (
-    let offset = 0;
-    offset < plan.entries.length;
-    offset += ENTRIES_PER_PROGRESS_REPORT
-  ) {
-    await onProgress?.('addEntries', offset / plan.entries.length);
-    const inputs = plan.entries
-      .slice(offset, offset + ENTRIES_PER_PROGRESS_REPORT)
-      .map(entry => buildEntryInput(entry, targetIds, importBatchId));
-    await createEntries(database, inputs);
+  const batches = splitIntoBatches(plan.entries, ENTRIES_PER_PROGRESS_REPORT);
+  for (const [index, entries] of batches.entries()) {
+    await onProgress?.('addEntries', index / batches.length);
+    await createEntries(
+      database,
+      entries.map(entry => buildEntryInput(entry, targetIds, importBatchId)),
+    );
   }
   return importBatchId;
 }

@@ -21,21 +21,21 @@ export class DuplicateIndex {
    * against two stored ones leave one to import. More exact keys are paired first.
    */
   findDuplicates(rows: readonly EntryKeys[]): Set<EntryKeys> {
-    const claimEntry = this.createClaimer();
+    const matchEntry = this.createMatcher();
     const duplicates = new Set<EntryKeys>();
     for (const keyName of KEY_NAMES) {
       for (const row of rows) {
         const key = row[keyName];
-        if (key !== null && !duplicates.has(row) && claimEntry(key))
+        if (key !== null && !duplicates.has(row) && matchEntry(key))
           duplicates.add(row);
       }
     }
     return duplicates;
   }
 
-  /** The returned function claims one entry with `key`, or returns false when none is left. */
-  private createClaimer(): (key: string) => boolean {
-    const claimedEntries = new Set<EntryKeys>();
+  /** The returned function consumes one unmatched entry with `key`, or returns false when none is left. */
+  private createMatcher(): (key: string) => boolean {
+    const matchedEntries = new Set<EntryKeys>();
     const candidatesByKey = new Map<string, EntryKeys[]>();
     return key => {
       const candidates =
@@ -44,8 +44,8 @@ export class DuplicateIndex {
       candidatesByKey.set(key, candidates);
 
       let entry = candidates.pop();
-      while (entry && claimedEntries.has(entry)) entry = candidates.pop();
-      if (entry) claimedEntries.add(entry);
+      while (entry && matchedEntries.has(entry)) entry = candidates.pop();
+      if (entry) matchedEntries.add(entry);
       return entry !== undefined;
     };
   }

@@ -5,9 +5,6 @@ import type {EntryOptions} from '@/features/ledger/domain/entryOptions';
 import {getCategoryName, getPaymentMethodName} from '@/i18n/recordNames';
 import type {CsvRow} from '@/utils/csv';
 
-/** Matches an escape character in pasted text. With one, the file is not recognized as UTF-8. */
-const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/gu;
-
 type ExportedEntry = Omit<EntryInput, 'receiptId'>;
 
 export function buildHeaderRow(t: TFunction): string[] {
@@ -49,7 +46,7 @@ export function buildExportRows(
     paymentMethodNames.get(entry.paymentMethodId) ?? '',
     accountNames.get(entry.accountId) ?? '',
     entry.purpose ? purposeNames[entry.purpose] : '',
-    entry.note.replace(CONTROL_CHARACTER_PATTERN, ''),
+    entry.note,
   ]);
   return [buildHeaderRow(t), ...entryRows];
 }

@@ -3,7 +3,12 @@ import type {IsoDate} from '../../../utils/dates';
 
 export const MAX_CSV_BYTE_COUNT = 50_000_000;
 
-export const CSV_SOURCES = ['zaim', 'moneyForward', 'okatte'] as const;
+export const CSV_SOURCES = [
+  'zaim',
+  'moneyForward',
+  'okatte',
+  'spreadsheet',
+] as const;
 export type CsvSource = (typeof CSV_SOURCES)[number];
 
 /** The row cannot be read. The user can correct it and import the file again. */

@@ -21,7 +21,7 @@ export interface NameMapping {
   canCreate: boolean;
 }
 
-function findNamesake(
+function findRecordByName(
   records: NamedRecord[],
   sourceName: string,
   canonicalName: string,
@@ -44,17 +44,21 @@ export function suggestMapping(
   const canonicalSourceName = isUnspecified
     ? 'unspecified'
     : toCanonicalName(sourceName);
-  const namesake = findNamesake(records, sourceName, canonicalSourceName);
+  const sameNameRecord = findRecordByName(
+    records,
+    sourceName,
+    canonicalSourceName,
+  );
   const aliasedKey = findAliasedDefaultKey(group, sourceName);
-  const canCreate = !namesake && canonicalSourceName !== '';
+  const canCreate = !sameNameRecord && canonicalSourceName !== '';
   const fallback = canCreate ? undefined : records.at(-1);
   const target =
-    namesake ??
+    sameNameRecord ??
     records.find(({defaultKey}) => defaultKey === aliasedKey) ??
     fallback;
 
   return {
-    key: `${group}:${namesake?.id ?? canonicalSourceName}`,
+    key: `${group}:${sameNameRecord?.id ?? canonicalSourceName}`,
     group,
     sourceName,
     canonicalSourceName,

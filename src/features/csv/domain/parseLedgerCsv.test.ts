@@ -33,6 +33,11 @@ describe('layout', () => {
       'a repeated header',
       'Date,Kind,Amount\n\uFEFFDate,Kind,Amount\n2026-01-05,Expense,1200',
     ],
+    [
+      'a repeated header in quotes',
+      'Date,Kind,Amount\n\uFEFF"Date","Kind","Amount"\n2026-01-05,Expense,1200',
+    ],
+    ['an end-of-file mark', 'Date,Kind,Amount\n2026-01-05,Expense,1200\n\x1a'],
     ['a trailing delimiter', 'Date,Kind,Amount\n2026-01-05,Expense,1200,'],
     ['an omitted note', 'Date,Kind,Amount,Note\n2026-01-05,Expense,1200'],
   ])('reads a file with %s', (_description, text) => {
@@ -63,6 +68,19 @@ describe('rows', () => {
     ).toMatchObject([{kind: 'refund', amount: 300}]);
   });
 
+  it('reads a three-digit amount beside a three-digit note', () => {
+    expect(
+      parseLines('Date,Kind,Amount,Note', '2026-01-05,Expense,500,109').entries,
+    ).toMatchObject([{amount: 500, note: '109'}]);
+  });
+
+  it('skips an amount in another currency', () => {
+    expect(
+      parseLines('Date,Kind,Amount,Currency', '2026-01-05,Expense,50,USD')
+        .skippedRows,
+    ).toMatchObject([{reason: 'foreignCurrency', value: 'USD'}]);
+  });
+
   it('shortens a category name to 60 characters', () => {
     const {entries} = parseLines(
       OKATTE_HEADER,
@@ -88,14 +106,15 @@ describe('rows', () => {
       '2026-01-05,Expense,300,Food,,,,milk, eggs',
       'columnCountMismatch',
     ],
-    [
-      'an unquoted thousands comma and no note cell',
-      '2026-01-05,Expense,1,200,Food,Cash,,Living',
-      'columnCountMismatch',
-    ],
     ['a truncated end', '2026-01-05,Expense,12', 'columnCountMismatch'],
     ['no date', ',Expense,1200,Food,,,,', 'missingDate'],
     ['a total', '合計,,1200', 'total'],
+    ['a total after its amount', ',,1200,Total', 'total'],
+    [
+      'a mistyped date and 合計 in its note',
+      '2026-13-05,Expense,300,Food,,,,3人分の合計',
+      'invalidDate',
+    ],
     ['an ambiguous date', '01/02/2024,Expense,300,Food,,,,', 'ambiguousDate'],
     ['ten digits', '2026-01-05,Expense,1000000000,Food,,,,', 'amountTooLarge'],
     ['an unknown kind', '2026-01-05,Loan,300,Food,,,,', 'unknownKind'],

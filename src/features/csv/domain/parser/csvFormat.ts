@@ -12,6 +12,7 @@ export type Column =
   | 'category'
   | 'subcategory'
   | 'paymentMethod'
+  | 'account'
   | 'depositAccount'
   | 'purpose'
   | 'store'
@@ -51,3 +52,10 @@ export interface CsvFormat {
 }
 
 export const NOTE_COLUMNS: Column[] = ['store', 'item', 'memo'];
+
+export const AMOUNT_COLUMNS: Column[] = [
+  'amount',
+  'expenseAmount',
+  'incomeAmount',
+  'unconvertedAmount',
+];

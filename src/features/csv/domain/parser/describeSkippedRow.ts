@@ -1,14 +1,6 @@
 import type {SkipCause, SkippedRow} from '../ledgerCsv';
-import {NOTE_COLUMNS, type Column, type Row} from './csvFormat';
+import {AMOUNT_COLUMNS, NOTE_COLUMNS, type Column, type Row} from './csvFormat';
 import {parseAmount} from './parseAmount';
-
-/** A Zaim transfer has a zero in both its expense and its income column. */
-const AMOUNT_COLUMNS: Column[] = [
-  'amount',
-  'expenseAmount',
-  'incomeAmount',
-  'unconvertedAmount',
-];
 
 function joinCells(row: Row, columns: Column[], separator: string): string {
   return columns
@@ -17,6 +9,7 @@ function joinCells(row: Row, columns: Column[], separator: string): string {
     .join(separator);
 }
 
+/** A Zaim transfer has a zero in both its expense and its income column. */
 function findAmount(row: Row): number | null {
   for (const column of AMOUNT_COLUMNS) {
     const amount = parseAmount(row.getText(column));

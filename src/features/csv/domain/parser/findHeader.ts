@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import {CsvFileError} from '../CsvFileError';
 import type {Column, CsvFormat} from './csvFormat';
 import {MONEY_FORWARD_FORMAT} from './formats/moneyForward';
-import {OKATTE_FORMAT} from './formats/okatte';
+import {OKATTE_FORMAT, SPREADSHEET_FORMAT} from './formats/okatte';
 import {ZAIM_FORMAT} from './formats/zaim';
 import {indexSpellings, normalizeKeyword} from './keywords';
 
@@ -14,12 +14,16 @@ const SEARCHED_ROW_COUNT = 50;
 const SEARCHED_CHARACTER_COUNT = 50_000;
 const MIN_KNOWN_COLUMN_COUNT = 2;
 
-const INDEXED_FORMATS = [OKATTE_FORMAT, ZAIM_FORMAT, MONEY_FORWARD_FORMAT].map(
-  format => ({
-    format,
-    columnsByKeyword: indexSpellings(format.headerSpellings),
-  }),
-);
+/** On a tie, the earlier format is selected. */
+const INDEXED_FORMATS = [
+  SPREADSHEET_FORMAT,
+  OKATTE_FORMAT,
+  ZAIM_FORMAT,
+  MONEY_FORWARD_FORMAT,
+].map(format => ({
+  format,
+  columnsByKeyword: indexSpellings(format.headerSpellings),
+}));
 
 export interface Header {
   format: CsvFormat;

@@ -14,9 +14,12 @@ type DateReadings = Record<(typeof DATE_ORDERS)[number], IsoDate | null>;
 const WEEKDAY_PATTERN =
   /\s*\(\D+\)|\s*[日月火水木金土]曜日?|^(sun|mon|tue|wed|thu|fri|sat)[a-z]*,?\s+/;
 
-/** Matches ` 9:30` in `2026/1/5 9:30`. A UTC time after midnight may be on another day in Japan. */
-const TIME_PATTERN =
-  /[\st]+(\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m|\+09:?00)?|00:00:00(\.0+)?(z|\+00:?00))$/;
+/** Matches ` 9:30` in `2026/1/5 9:30` and ` 午後3時04分` in `2026/1/5 午後3時04分`. */
+const LOCAL_TIME_PATTERN =
+  /[,\st]+(午[前後]\s*)?\d{1,2}[:時][\d:.分秒]+\s*([ap]m|\+09:?00)?$/;
+
+/** Matches `t00:00:00z`. A later UTC time may be on another day in Japan. */
+const UTC_MIDNIGHT_PATTERN = /[\st]+00:00:00(\.0+)?(z|\+00:?00)$/;
 
 /** Matches `2026/1/5`, `2026年1月5日` and `05.01.26`. */
 const NUMERIC_PATTERN =
@@ -71,7 +74,8 @@ function readOrderIndependentDate(text: string): IsoDate | null {
 export function listDateReadings(value: string): DateReadings {
   const text = normalizeText(value)
     .replace(WEEKDAY_PATTERN, '')
-    .replace(TIME_PATTERN, '')
+    .replace(LOCAL_TIME_PATTERN, '')
+    .replace(UTC_MIDNIGHT_PATTERN, '')
     .replace(ERA_YEAR_PATTERN, convertEraYear)
     .replace(COMPACT_PATTERN, '$1-$2-$3');
 

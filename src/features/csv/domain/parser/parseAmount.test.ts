@@ -12,6 +12,9 @@ it.each([
   '1.200E+03',
   'JPY 1,200',
   '1200 yen',
+  '¥1,200-',
+  '￥１，２００．－',
+  '1,200円-',
 ])('reads %s as 1200', text => {
   expect(parseAmount(text)).toBe(1200);
 });
@@ -26,6 +29,8 @@ it.each([
   '▲1,200',
   '△ 1200',
   '1200-',
+  '¥(1,200)',
+  '¥▲1,200',
   '-1.2E+03',
 ])('reads %s as -1200', text => {
   expect(parseAmount(text)).toBe(-1200);

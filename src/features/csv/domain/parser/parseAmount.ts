@@ -4,8 +4,11 @@ import type {SkipCause} from '../ledgerCsv';
 /** Matches `-1200`, the spelling of every unedited export. */
 const PLAIN_INTEGER_PATTERN = /^-?\d+$/;
 
-/** Matches `JPY ` in `JPY 1200`. */
-const CURRENCY_NAME_PATTERN = /^jpy\s*|\s*(jpy|yen)$/i;
+/** Matches `¥1,200-`. After a yen mark, the dash terminates the amount and is not a minus sign. */
+const TERMINATED_AMOUNT_PATTERN = /^([¥\\].*\d|.*円)\.?[-−―ー]$/;
+
+/** Matches `JPY ` in `JPY 1200` and `¥` in `¥(1,200)`. */
+const CURRENCY_PATTERN = /^(jpy|[¥\\])\s*|\s*(jpy|yen)$/gi;
 
 /** Matches `(1,200)`, `▲1,200` and `1,200-`. One group holds the unsigned amount. */
 const NEGATIVE_PATTERN = /^\((.+)\)$|^[-−–‐ー▲△]\s*(.+)$|^(.+)-$/;
@@ -35,7 +38,10 @@ function parseUnsignedAmount(text: string): number | null {
 export function parseAmount(value: string): number | SkipCause {
   if (PLAIN_INTEGER_PATTERN.test(value)) return Number(value);
 
-  const text = value.normalize('NFKC').replace(CURRENCY_NAME_PATTERN, '');
+  const text = value
+    .normalize('NFKC')
+    .replace(TERMINATED_AMOUNT_PATTERN, '$1')
+    .replace(CURRENCY_PATTERN, '');
   if (POINT_GROUP_PATTERN.test(text)) return {reason: 'ambiguousAmount', value};
 
   const amount = parseUnsignedAmount(text.replace(NEGATIVE_PATTERN, '$1$2$3'));

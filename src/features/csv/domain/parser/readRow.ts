@@ -8,6 +8,7 @@ import type {DateParser} from './createDateParser';
 import type {CsvFormat, Row, RowFields} from './csvFormat';
 import {describeSkippedRow} from './describeSkippedRow';
 import type {Header} from './findHeader';
+import {isForeignAmount} from './isForeignAmount';
 import {isMisaligned} from './isMisaligned';
 import {parseAmount} from './parseAmount';
 
@@ -41,8 +42,12 @@ function readAmount(
   };
 }
 
+/** Only the first text is a label, because the note of an entry may also end in `合計`. */
 function hasTotalLabel({cells}: Row): boolean {
-  return cells.some(cell => TOTAL_LABEL_PATTERN.test(cell.trim()));
+  const label = cells
+    .map(cell => cell.trim())
+    .find(text => text !== '' && typeof parseAmount(text) !== 'number');
+  return TOTAL_LABEL_PATTERN.test(label ?? '');
 }
 
 function truncateName(name: string): string {
@@ -64,6 +69,8 @@ function readEntry(
   if (typeof date !== 'string') return date;
   const fields = header.format.readFields(row);
   if ('reason' in fields) return fields;
+  if (isForeignAmount(row, fields.amountText))
+    return {reason: 'foreignCurrency', value: row.getText('currency')};
   const amountFields = readAmount(fields, header.format);
   if ('reason' in amountFields) return amountFields;
   const note = noteSchema.safeParse(

@@ -6,8 +6,8 @@ import type {Column, Row} from './csvFormat';
 import type {Header} from './findHeader';
 import {normalizeKeyword} from './keywords';
 
-/** Matches an empty cell, and a ruled line such as `---`. */
-const BLANK_CELL_PATTERN = /^[\s\-=_`]*$/;
+/** Matches an empty cell, a ruled line such as `---`, and the Ctrl-Z that `copy` appends on Windows. */
+const BLANK_CELL_PATTERN = /^[\s\p{Cc}\-=_`]*$/u;
 
 /** In `a, "b, c"`, Papa Parse recognizes the quote only when the space before it is removed. */
 function removeQuotePadding(text: string, {cells, delimiter}: Header): string {
@@ -15,13 +15,8 @@ function removeQuotePadding(text: string, {cells, delimiter}: Header): string {
   return isPadded ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text;
 }
 
-/** Files that were joined into one repeat their header. */
-function isDataRow(cells: string[], header: Header): boolean {
-  const isBlank = cells.every(cell => BLANK_CELL_PATTERN.test(cell));
-  const isHeader = header.cells.every(
-    (name, index) => cells[index]?.trim() === name.trim(),
-  );
-  return !isBlank && !isHeader;
+function isBlank(cells: string[]): boolean {
+  return cells.every(cell => BLANK_CELL_PATTERN.test(cell));
 }
 
 /** Visits one row at a time, because the cells of a whole file take several times its size. */
@@ -33,6 +28,13 @@ export function visitDataRows(
   const getKeyword = memoizeByText(normalizeKeyword);
   let rowNumber = 0;
 
+  /** Files that were joined into one repeat their header. */
+  function isHeader(cells: string[]): boolean {
+    return header.cells.every(
+      (name, index) => getKeyword(cells[index] ?? '') === getKeyword(name),
+    );
+  }
+
   Papa.parse<string[]>(removeQuotePadding(text, header), {
     delimiter: header.delimiter,
     newline: '\n',
@@ -42,7 +44,7 @@ export function visitDataRows(
       // The cell may have absorbed the following rows, which could then not be reported.
       if (errors.length > 0)
         throw new CsvFileError('unbalancedQuote', rowNumber);
-      if (!isDataRow(cells, header)) return;
+      if (isBlank(cells) || isHeader(cells)) return;
 
       const getText = (column: Column): string =>
         cells[header.columns.indexOf(column)]?.trim() ?? '';

@@ -54,7 +54,8 @@ it.each([
   ['1.0', '0.0'],
   ['TRUE', 'FALSE'],
   ['１', '０'],
-])('reads the flags %s and %s', (isCounted, isTransfer) => {
+  ['1', ''],
+])('reads the flags "%s" and "%s"', (isCounted, isTransfer) => {
   expect(
     parseRow(`${isCounted},2025/04/15,,-500,,食費,,,${isTransfer},x`).kind,
   ).toBe('expense');

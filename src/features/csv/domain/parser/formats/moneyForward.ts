@@ -19,7 +19,8 @@ function readFlag(row: Row, column: Column): boolean | null {
 }
 
 function findExclusion(row: Row): SkipCause | null {
-  const isTransfer = readFlag(row, 'isTransfer');
+  const isTransfer =
+    row.getText('isTransfer') !== '' && readFlag(row, 'isTransfer');
   if (isTransfer === null)
     return {reason: 'unknownFlag', value: row.getText('isTransfer')};
   if (isTransfer) return {reason: 'transfer'};

@@ -43,12 +43,14 @@ function readFields(row: Row): RowFields | SkipCause {
   };
 }
 
-export const OKATTE_FORMAT: CsvFormat = {
-  source: 'okatte',
+/** A table that the user keeps by hand. */
+export const SPREADSHEET_FORMAT: CsvFormat = {
+  source: 'spreadsheet',
   headerSpellings: {
     date: ['Date', '日付'],
     kind: ['Kind', '種類', 'Type', '種別', '収支'],
     amount: ['Amount', '金額', '金額（円）', 'Amount (JPY)', 'Amount (yen)'],
+    currency: ['Currency', '通貨'],
     category: ['Category', 'カテゴリ', 'カテゴリー', '費目'],
     paymentMethod: ['Payment method', '支払い方法', '支払方法'],
     purpose: ['Purpose', '用途'],
@@ -59,4 +61,14 @@ export const OKATTE_FORMAT: CsvFormat = {
   requiredColumns: ['date', 'kind', 'amount'],
   expenseSign: 1,
   readFields,
+};
+
+/** The account column identifies an export. Its values are not imported. */
+export const OKATTE_FORMAT: CsvFormat = {
+  ...SPREADSHEET_FORMAT,
+  source: 'okatte',
+  headerSpellings: {
+    ...SPREADSHEET_FORMAT.headerSpellings,
+    account: ['Account', '口座'],
+  },
 };

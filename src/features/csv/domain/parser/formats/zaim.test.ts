@@ -111,3 +111,16 @@ it('describes a skipped transfer by its accounts and amount', () => {
     parseRow('2025-04-08,transfer,-,-,銀行,お財布,,,-,JPY,0,0,9000,0,9000,'),
   ).toMatchObject({description: '銀行 → お財布', amount: 9000});
 });
+
+it('reads numeric text cells in a row with a trailing delimiter', () => {
+  expect(
+    parseRow('2025-04-08,payment,交通,バス,-,-,2,109,-,JPY,0,230,0,0,230,,'),
+  ).toMatchObject({amount: 230, note: '2 / 109'});
+});
+
+it('skips an unquoted thousands comma', () => {
+  expect(
+    parseRow('2025-04-08,payment,交通,バス,-,-,,,-,JPY,0,1,230,0,0,1230,')
+      .reason,
+  ).toBe('columnCountMismatch');
+});

@@ -7,7 +7,6 @@ import {
   type RowFields,
 } from '../csvFormat';
 import {indexSpellings, normalizeKeyword} from '../keywords';
-import {parseAmount} from '../parseAmount';
 import {hasBusinessCategory, isEatingOut} from './subcategories';
 
 const KINDS = indexSpellings({
@@ -17,19 +16,10 @@ const KINDS = indexSpellings({
   balance: ['balance', '残高調整'],
 });
 
-const EMPTY_KEYWORDS = ['-', '（プレミアム会員で表示）'].map(normalizeKeyword);
-
-const YEN_KEYWORDS = [...EMPTY_KEYWORDS, 'jpy', '円', '¥'];
-
-/** Zaim converts other currencies to the user's main one, which is not always yen. */
-function isUnconverted(row: Row, amountText: string): boolean {
-  if (YEN_KEYWORDS.includes(row.getKeyword('currency'))) return false;
-  const unconvertedText = row.getText('unconvertedAmount') || amountText;
-  return (
-    unconvertedText === amountText ||
-    parseAmount(unconvertedText) === parseAmount(amountText)
-  );
-}
+/** The free tier writes the second one in the columns that it withholds. */
+export const ZAIM_EMPTY_KEYWORDS = ['-', '（プレミアム会員で表示）'].map(
+  normalizeKeyword,
+);
 
 function readFields(row: Row): RowFields | SkipCause {
   const kind = KINDS.get(row.getKeyword('kind'));
@@ -38,18 +28,16 @@ function readFields(row: Row): RowFields | SkipCause {
   if (row.getKeyword('isCounted').includes('含めない'))
     return {reason: 'excluded'};
 
-  const amountText = row.getText(
-    kind === 'income' ? 'incomeAmount' : 'expenseAmount',
-  );
-  if (isUnconverted(row, amountText))
-    return {reason: 'foreignCurrency', value: row.getText('currency')};
-
   const readText = (column: Column): string =>
-    EMPTY_KEYWORDS.includes(row.getKeyword(column)) ? '' : row.getText(column);
+    ZAIM_EMPTY_KEYWORDS.includes(row.getKeyword(column))
+      ? ''
+      : row.getText(column);
   return {
     kind,
     isBusiness: hasBusinessCategory(row),
-    amountText,
+    amountText: row.getText(
+      kind === 'income' ? 'incomeAmount' : 'expenseAmount',
+    ),
     categoryName: readText(isEatingOut(row) ? 'subcategory' : 'category'),
     paymentMethodName: readText(
       kind === 'income' ? 'depositAccount' : 'paymentMethod',
