@@ -19,7 +19,11 @@ import {Tabs} from './Tabs';
 
 // Every screen is pushed, because a native modal presentation would draw above the lock screen.
 export const RootStack = createNativeStackNavigator({
-  layout: ({children}) => <OverlayHost>{children}</OverlayHost>,
+  layout: ({state, children}) => (
+    <OverlayHost hasTabBar={state.routes[state.index]?.name === 'Tabs'}>
+      {children}
+    </OverlayHost>
+  ),
   screenOptions: {headerShown: false},
   screens: {
     Tabs,

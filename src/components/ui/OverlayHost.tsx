@@ -7,8 +7,15 @@ import {useOverlayState} from '@/providers/OverlayProvider';
 import {ConfirmationDialog} from './ConfirmationDialog';
 import {ToastBar} from './ToastBar';
 
+interface OverlayHostProps extends PropsWithChildren {
+  hasTabBar: boolean;
+}
+
 /** Draws sheets, the dialog and the toast above `children`, inside the view that the lock hides. */
-export function OverlayHost({children}: PropsWithChildren): ReactNode {
+export function OverlayHost({
+  hasTabBar,
+  children,
+}: OverlayHostProps): ReactNode {
   const isDialogOpen = useOverlayState(state => state.dialog !== null);
   const isSheetOpen = useOverlayState(state => state.openSheetIds.length > 0);
 
@@ -21,7 +28,7 @@ export function OverlayHost({children}: PropsWithChildren): ReactNode {
         <PortalHost name="root" />
       </View>
       <ConfirmationDialog />
-      <ToastBar />
+      <ToastBar hasTabBar={hasTabBar} />
     </PortalProvider>
   );
 }

@@ -19,11 +19,13 @@ const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 7_000;
 
 /** Clears the tab bar and the floating button or footer above it. */
-const BOTTOM_OFFSET = 152;
+const TAB_SCREEN_BOTTOM_OFFSET = 152;
+/** Clears a footer with one row of buttons. */
+const PUSHED_SCREEN_BOTTOM_OFFSET = 84;
 const TOP_OFFSET = 8;
 
 /** Shows the latest `showToast` call. Its timer does not run while the lock covers the app. */
-export function ToastBar(): ReactNode {
+export function ToastBar({hasTabBar}: {hasTabBar: boolean}): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const toast = useOverlayState(state => state.toast);
@@ -49,10 +51,13 @@ export function ToastBar(): ReactNode {
     toast?.onUndo?.();
   }
 
+  const bottomOffset = hasTabBar
+    ? TAB_SCREEN_BOTTOM_OFFSET
+    : PUSHED_SCREEN_BOTTOM_OFFSET;
   const position =
     isSheetOpen || isKeyboardVisible
       ? {top: insets.top + TOP_OFFSET}
-      : {bottom: insets.bottom + BOTTOM_OFFSET};
+      : {bottom: insets.bottom + bottomOffset};
 
   return (
     <Entrance
