@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useRef, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type AccessibilityProps} from 'react-native';
 import Swipeable, {
@@ -27,6 +27,8 @@ export function SwipeToDelete({
   const {t} = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
+  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
+
   async function deleteItem(): Promise<void> {
     await onDelete();
     // The row is still in the list when the delete failed.
@@ -35,7 +37,6 @@ export function SwipeToDelete({
 
   return (
     <Swipeable
-      key={itemId}
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       // Leaves a drag to the right to the iOS back gesture.
