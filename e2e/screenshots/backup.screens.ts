@@ -74,7 +74,7 @@ test('backup and delete all', async ({page, t, captureScreen}) => {
   await getButton(page, t('backup.backUpFirst.action')).click();
   await captureScreen('backup-export');
 
-  await getButton(page, t('backup.saveFile')).click();
+  await getButton(page, t('fileExport.save')).click();
   await page.getByText(t('backup.statuses.current')).waitFor();
   await captureScreen('backup-exported');
 
@@ -90,8 +90,13 @@ test('backup and delete all', async ({page, t, captureScreen}) => {
   await getButton(page, t('backup.title')).click();
   await captureScreen('backup-export-empty');
 
+  await getButton(page, t('fileExport.share')).click();
+  await page.getByText(t('backup.shareQuestion.message')).waitFor();
+  await captureScreen('backup-share-question');
+  await getButton(page, t('backup.shareQuestion.cancel')).click();
+
   await blockDownloads(page);
-  await getButton(page, t('backup.saveFile')).click();
+  await getButton(page, t('fileExport.save')).click();
   await page.getByText(t('errors.exportFailed')).waitFor();
   await captureScreen('backup-export-error');
 });

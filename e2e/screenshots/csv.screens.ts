@@ -86,7 +86,7 @@ test('csv import', async ({page, t, captureScreen}) => {
   await captureScreen('csv-import-long-name');
   await getRadio(t('csvImport.sections.skippedRows', {total: 3})).click();
   await page.getByText('A long note').scrollIntoViewIfNeeded();
-  await captureScreen('csv-import-unread-rows');
+  await captureScreen('csv-import-invalid-rows');
 
   await chooseFiles(otherFilesButton, FOREIGN_FILE);
   await page.getByText(t('csvImport.errorTitle')).waitFor();
@@ -102,12 +102,12 @@ test('csv export', async ({page, t, captureScreen}) => {
   const getButton = (name: string) => page.getByRole('button', {name});
   await openApp(page, {sample: true});
   await openSetting(page, t, t('settings.csvExport'));
-  await getButton(t('csvExport.share')).waitFor();
+  await getButton(t('fileExport.share')).waitFor();
   await captureScreen('csv-export');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(t('csvExport.share')).click(),
+    getButton(t('fileExport.share')).click(),
   ]);
   await page.getByRole('button', {name: t('common.back'), exact: true}).click();
   await getButton(t('settings.csvImport')).click();

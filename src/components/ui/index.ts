@@ -9,6 +9,7 @@ export {EmptyState} from './EmptyState';
 export {Entrance} from './Entrance';
 export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorScreen} from './ErrorScreen';
+export {ExportButtons} from './ExportButtons';
 export {FloatingAddButton} from './FloatingAddButton';
 export {Icon} from './Icon';
 export {IconButton} from './IconButton';

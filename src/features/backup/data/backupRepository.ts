@@ -2,8 +2,9 @@ import type {InsertObject} from 'kysely';
 
 import type {Database} from '@/database/database';
 import {insertRows} from '@/database/insertRows';
-import type {ReceiptRow, Tables} from '@/database/tables';
+import type {Tables} from '@/database/tables';
 import {sumBy} from '@/utils/collections';
+import {splitIntoBatches} from '@/utils/splitIntoBatches';
 
 import {
   TABLE_NAMES,
@@ -28,15 +29,6 @@ export async function countStoredRecords(
     counts.push([table, rowCount]);
   }
   return Object.fromEntries(counts) as RecordCounts;
-}
-
-export function listReceiptImages(
-  database: Database,
-): Promise<Pick<ReceiptRow, 'id' | 'imageFileName'>[]> {
-  return database
-    .selectFrom('receipts')
-    .select(['id', 'imageFileName'])
-    .execute();
 }
 
 /** Referencing tables are emptied first, so no foreign key check scans a table. */
@@ -66,12 +58,10 @@ export async function replaceAllRecords(
   const totalCount = sumBy(TABLE_NAMES, table => records[table].length);
   let insertedCount = 0;
   for (const table of TABLE_NAMES) {
-    for (
-      let offset = 0;
-      offset < records[table].length;
-      offset += RECORDS_PER_BATCH
-    ) {
-      const batch = records[table].slice(offset, offset + RECORDS_PER_BATCH);
+    for (const batch of splitIntoBatches<BackupRecord<TableName>>(
+      records[table],
+      RECORDS_PER_BATCH,
+    )) {
       await insertRecords(database, table, batch);
       insertedCount += batch.length;
       await onProgress(insertedCount / totalCount);

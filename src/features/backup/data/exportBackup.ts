@@ -21,7 +21,7 @@ import {
   type FileServices,
 } from './temporaryFiles';
 
-type ExportStep = 'writeRecords' | 'copyImages' | 'createArchive';
+export type ExportStep = 'writeRecords' | 'copyImages' | 'createArchive';
 
 interface ExportOptions {
   settings: Settings;

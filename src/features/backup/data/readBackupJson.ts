@@ -1,3 +1,5 @@
+import Encoding from 'encoding-japanese';
+
 import type {FileSystem} from '@/services/fileSystem';
 
 import type {Backup} from '../domain/backup';
@@ -5,14 +7,6 @@ import {BackupError} from '../domain/backupError';
 import {parseBackup} from '../domain/parseBackup';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
-
-function validateUtf8(bytes: Uint8Array): void {
-  try {
-    new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-  } catch {
-    throw new BackupError('notUtf8');
-  }
-}
 
 export async function readBackupJson(
   fileSystem: FileSystem,
@@ -24,7 +18,9 @@ export async function readBackupJson(
   });
   const backup = parseBackup(text);
   // A note may contain the character itself, so only the bytes prove a wrong encoding.
-  if (text.includes(REPLACEMENT_CHARACTER))
-    validateUtf8(await fileSystem.readBytes(jsonPath));
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    const bytes = await fileSystem.readBytes(jsonPath);
+    if (!Encoding.detect(bytes, 'UTF8')) throw new BackupError('notUtf8');
+  }
   return backup;
 }

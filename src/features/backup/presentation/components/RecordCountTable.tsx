@@ -27,7 +27,9 @@ const TABLE_EMOJI: Record<TableName, EmojiName> = {
 };
 
 const DISPLAYED_TABLES = Object.keys(TABLE_EMOJI) as TableName[];
-const COLUMN_CLASSES = 'min-w-14 text-right';
+
+/** Its width aligns the column before it, and holds `50,000` in large text. */
+const LAST_COLUMN_CLASSES = 'min-w-[24%] text-right';
 
 interface CountRowProps {
   table: TableName;
@@ -51,12 +53,8 @@ function CountRow({table, storedCount, backupCount}: CountRowProps): ReactNode {
       className="min-h-10 flex-row items-center gap-2 px-3.5 py-1">
       <Emoji name={TABLE_EMOJI[table]} />
       <Text className="flex-1">{label}</Text>
-      {isComparison && (
-        <Text color="muted" className={COLUMN_CLASSES}>
-          {formatInteger(storedCount)}
-        </Text>
-      )}
-      <Text variant="bodyStrong" className={COLUMN_CLASSES}>
+      {isComparison && <Text color="muted">{formatInteger(storedCount)}</Text>}
+      <Text variant="bodyStrong" className={LAST_COLUMN_CLASSES}>
         {formatInteger(backupCount ?? storedCount)}
       </Text>
     </View>
@@ -88,16 +86,13 @@ export function RecordCountTable({
         <View
           aria-hidden
           className="mb-1 flex-row justify-end gap-2 border-b border-border px-3.5 pb-2 pt-1">
-          <Text
-            variant="captionStrong"
-            color="muted"
-            className={COLUMN_CLASSES}>
+          <Text variant="captionStrong" color="muted">
             {t('restore.storedColumn')}
           </Text>
           <Text
             variant="captionStrong"
             color="primary"
-            className={COLUMN_CLASSES}>
+            className={LAST_COLUMN_CLASSES}>
             {t('restore.backupColumn')}
           </Text>
         </View>

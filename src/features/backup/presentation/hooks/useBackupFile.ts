@@ -42,11 +42,8 @@ export function useBackupFile(
 
   function openFile(file: PickedFile): Promise<OpenedBackup> {
     return runWithProgress(
-      t('backup.operations.open'),
-      {
-        extractArchive: t('backup.steps.extractArchive'),
-        validateRecords: t('backup.steps.validateRecords'),
-      },
+      t('restore.openingTitle'),
+      t('restore.openingSteps', {returnObjects: true}),
       onProgress => openBackup({archiver, fileSystem}, file, onProgress),
     );
   }

@@ -29,13 +29,9 @@ export function useDeleteAll(): DeleteAll {
   const {progress, runWithProgress} = useProgress();
 
   function deleteData(): Promise<void> {
-    const stepLabels = {
-      deleteRecords: t('backup.steps.deleteRecords'),
-      deleteOldFiles: t('backup.steps.deleteOldFiles'),
-    };
     return runWithProgress(
-      t('backup.operations.deleteAll'),
-      stepLabels,
+      t('deleteAll.progressTitle'),
+      t('deleteAll.steps', {returnObjects: true}),
       async onProgress => {
         const {isComplete} = await deleteAllData(
           database,

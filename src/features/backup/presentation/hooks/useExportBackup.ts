@@ -12,22 +12,20 @@ import {
   useSettingsStore,
   useUpdateSettings,
 } from '@/providers/SettingsProvider';
+import type {ProgressListener} from '@/utils/progress';
 
-import {exportBackup} from '../../data/exportBackup';
+import {exportBackup, type ExportStep} from '../../data/exportBackup';
 import {discardTemporaryPath} from '../../data/temporaryFiles';
 import {createBackupTimestamps} from '../../domain/backupStatus';
 import {formatBackupError} from '../formatBackupError';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
-type Destination = 'file' | 'shareSheet';
-
 interface BackupExport {
   progress: Progress | null;
-  /** Set until the system has finished copying or sharing the archive. */
-  pendingDestination: Destination | null;
   errorMessage: string | null;
-  startExport(destination: Destination): Promise<void>;
+  saveBackup(): Promise<void>;
+  shareBackup(): Promise<void>;
 }
 
 export function useExportBackup(): BackupExport {
@@ -39,24 +37,41 @@ export function useExportBackup(): BackupExport {
   const requestConfirmation = useRequestConfirmation();
   const showToast = useShowToast();
   const {progress, runWithProgress} = useProgress();
-  const [pendingDestination, setPendingDestination] =
-    useState<Destination | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const stepLabels = t('backup.steps', {returnObjects: true});
 
-  async function saveArchive(archivePath: string): Promise<boolean> {
-    try {
-      return (
-        (await services.documentPicker.saveFile(archivePath, ZIP_MIME_TYPE)) ===
-        'saved'
-      );
-    } finally {
-      await discardTemporaryPath(services.fileSystem, archivePath);
-    }
+  function createArchive(
+    onProgress: ProgressListener<ExportStep>,
+  ): Promise<string> {
+    const {settings} = settingsStore.getState();
+    const now = services.clock.getNow();
+    return exportBackup(database, services, {settings, now, onProgress});
+  }
+
+  // The overlay stays during the copy, because an edit made meanwhile would count as backed up.
+  function saveArchive(): Promise<boolean> {
+    return runWithProgress(
+      t('backup.progressTitle'),
+      {...stepLabels, saveArchive: t('backup.saveStep')},
+      async onProgress => {
+        const path = await createArchive(onProgress);
+        await onProgress('saveArchive', 0);
+        const result = await services.documentPicker
+          .saveFile(path, ZIP_MIME_TYPE)
+          .finally(() => discardTemporaryPath(services.fileSystem, path));
+        return result === 'saved';
+      },
+    );
   }
 
   // The archive stays until the next cold start, because the receiving app may still be reading it.
-  async function shareArchive(archivePath: string): Promise<boolean> {
-    const result = await services.sharing.shareFile(archivePath, ZIP_MIME_TYPE);
+  async function shareArchive(): Promise<boolean> {
+    const path = await runWithProgress(
+      t('backup.progressTitle'),
+      stepLabels,
+      createArchive,
+    );
+    const result = await services.sharing.shareFile(path, ZIP_MIME_TYPE);
     if (result !== 'unknown') return result === 'shared';
     return requestConfirmation({
       title: t('backup.shareQuestion.title'),
@@ -66,38 +81,27 @@ export function useExportBackup(): BackupExport {
     });
   }
 
-  async function exportToDestination(destination: Destination): Promise<void> {
-    const now = services.clock.getNow();
-    const {settings} = settingsStore.getState();
-    const archivePath = await runWithProgress(
-      t('backup.operations.export'),
-      {
-        writeRecords: t('backup.steps.writeRecords'),
-        copyImages: t('backup.steps.copyImages'),
-        createArchive: t('backup.steps.createArchive'),
-      },
-      onProgress =>
-        exportBackup(database, services, {settings, now, onProgress}),
-    );
-    const deliverArchive = destination === 'file' ? saveArchive : shareArchive;
-    if (!(await deliverArchive(archivePath))) return;
-
-    services.device.playHaptic('success');
-    showToast({message: t('backup.exported')});
-    await updateSettings(createBackupTimestamps(now.toISOString()));
-  }
-
-  async function startExport(destination: Destination): Promise<void> {
+  /** `exportArchive` resolves to false when the user cancels. */
+  async function runExport(
+    exportArchive: () => Promise<boolean>,
+  ): Promise<void> {
     setErrorMessage(null);
-    setPendingDestination(destination);
     try {
-      await exportToDestination(destination);
+      if (!(await exportArchive())) return;
+      services.device.playHaptic('success');
+      showToast({message: t('backup.exported')});
+      await updateSettings(
+        createBackupTimestamps(services.clock.getNow().toISOString()),
+      );
     } catch (error) {
       setErrorMessage(formatBackupError(t, error, 'errors.exportFailed'));
-    } finally {
-      setPendingDestination(null);
     }
   }
 
-  return {progress, pendingDestination, errorMessage, startExport};
+  return {
+    progress,
+    errorMessage,
+    saveBackup: () => runExport(saveArchive),
+    shareBackup: () => runExport(shareArchive),
+  };
 }

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {TranslationKey} from '@/i18n/createI18n';
 import {useShowToast} from '@/providers/OverlayProvider';
+import {refreshQueries} from '@/providers/refreshQueries';
 import {useServices} from '@/providers/ServicesContext';
 
 interface Outcome {
@@ -39,7 +40,7 @@ export function useResetScreens(): (outcome: Outcome) => Promise<void> {
   }, [pendingOutcome]);
 
   return async outcome => {
-    await queryClient.invalidateQueries();
+    await refreshQueries(queryClient);
     setPendingOutcome(outcome);
   };
 }

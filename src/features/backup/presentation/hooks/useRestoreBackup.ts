@@ -29,14 +29,9 @@ export function useRestoreBackup(): BackupRestore {
   const {closeWithError, ...backupFile} = useBackupFile(runWithProgress);
 
   function replaceData(openedBackup: OpenedBackup): Promise<void> {
-    const stepLabels = {
-      restoreImages: t('backup.steps.restoreImages'),
-      restoreRecords: t('backup.steps.restoreRecords'),
-      deleteOldFiles: t('backup.steps.deleteOldFiles'),
-    };
     return runWithProgress(
-      t('backup.operations.restore'),
-      stepLabels,
+      t('restore.progressTitle'),
+      t('restore.steps', {returnObjects: true}),
       async onProgress => {
         await restoreBackup(database, fileSystem, openedBackup, onProgress);
         const {isComplete} = await restoreSettings(

@@ -65,7 +65,15 @@ describe('export', () => {
 
     expect(
       screen.getByRole('progressbar', {name: 'Making your backup'}),
-    ).toHaveAccessibilityValue({now: 66});
+    ).toHaveAccessibilityValue({now: 50});
+  });
+
+  it('cannot be left while the system copies the archive', async () => {
+    services.documentPicker.saveResult = new Promise(() => {});
+
+    await pressButton('Save file');
+
+    expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
   });
 
   it('names the missing free space', async () => {

@@ -1,11 +1,8 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {
-  Button,
+  ExportButtons,
   Notice,
   ProgressOverlay,
   QueryContent,
@@ -23,33 +20,14 @@ import {useRecordCounts} from '../hooks/useRecordCounts';
 export function BackupScreen(): ReactNode {
   const {t} = useTranslation();
   const countsQuery = useRecordCounts();
-  const {progress, pendingDestination, errorMessage, startExport} =
-    useExportBackup();
+  const {progress, errorMessage, saveBackup, shareBackup} = useExportBackup();
 
   const footer = (
     <>
       {errorMessage !== null && (
         <Notice variant="error" message={errorMessage} />
       )}
-      <View className="flex-row gap-2">
-        <Button
-          className="flex-1"
-          variant="tonal"
-          icon={Share}
-          label={t('backup.share')}
-          isBusy={pendingDestination === 'shareSheet'}
-          disabled={pendingDestination === 'file'}
-          onPress={() => startExport('shareSheet')}
-        />
-        <Button
-          className="flex-1"
-          icon={FolderDown}
-          label={t('backup.saveFile')}
-          isBusy={pendingDestination === 'file'}
-          disabled={pendingDestination === 'shareSheet'}
-          onPress={() => startExport('file')}
-        />
-      </View>
+      <ExportButtons onShare={shareBackup} onSave={saveBackup} />
     </>
   );
 

@@ -11,13 +11,13 @@ import {EntrySummaryCard} from './EntrySummaryCard';
 interface ImportOverviewProps {
   plan: ImportPlan;
   rejectedFiles: RejectedFile[];
-  unreadRowCount: number;
+  invalidRowCount: number;
 }
 
 export function ImportOverview({
   plan,
   rejectedFiles,
-  unreadRowCount,
+  invalidRowCount,
 }: ImportOverviewProps): ReactNode {
   const {t} = useTranslation();
   return (
@@ -48,10 +48,10 @@ export function ImportOverview({
           message={formatRejectedFile(file, t)}
         />
       ))}
-      {unreadRowCount > 0 && (
+      {invalidRowCount > 0 && (
         <Notice
           variant="warning"
-          message={t('csvImport.unreadRows', {count: unreadRowCount})}
+          message={t('csvImport.invalidRows', {count: invalidRowCount})}
         />
       )}
     </View>

@@ -31,7 +31,7 @@ export function ImportPreview({
   onChangeTarget,
 }: ImportPreviewProps): ReactNode {
   const {t} = useTranslation();
-  const {groups, selectedGroup, unreadRowCount, selectReason} = useSkippedRows(
+  const {groups, selectedGroup, invalidRowCount, selectReason} = useSkippedRows(
     plan.skippedRows,
   );
   const itemCounts = {
@@ -49,7 +49,7 @@ export function ImportPreview({
       <ImportOverview
         plan={plan}
         rejectedFiles={files.rejectedFiles}
-        unreadRowCount={unreadRowCount}
+        invalidRowCount={invalidRowCount}
       />
       {sections.length > 1 && (
         <SegmentedControl

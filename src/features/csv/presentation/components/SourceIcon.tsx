@@ -8,6 +8,7 @@ const APPEARANCES: Record<CsvSource, ComponentProps<typeof EmojiCircle>> = {
   zaim: {name: 'purse', color: 'green'},
   moneyForward: {name: 'barChart', color: 'orange'},
   okatte: {name: 'ledger', color: 'teal'},
+  spreadsheet: {name: 'pencil', color: 'indigo'},
 };
 
 interface SourceIconProps {

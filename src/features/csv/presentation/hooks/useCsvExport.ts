@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Progress, useProgress} from '@/components/ui';
@@ -8,18 +7,14 @@ import {useShowToast} from '@/providers/OverlayProvider';
 import {useServices} from '@/providers/ServicesContext';
 import {useToday} from '@/providers/TodayProvider';
 import {useAppMutation} from '@/providers/useAppMutation';
+import {CSV_MIME_TYPE, writeCsvFile} from '@/utils/csvFile';
 
 import {exportLedgerCsv} from '../../data/exportRepository';
 
-const CSV_MIME_TYPE = 'text/csv';
-
-type Destination = 'shareSheet' | 'file';
-
 interface CsvExport {
   progress: Progress | null;
-  /** Also true while the share sheet or the save dialog is open. */
-  isExporting: boolean;
-  startExport(destination: Destination): Promise<void>;
+  saveCsv(): Promise<unknown>;
+  shareCsv(): Promise<unknown>;
 }
 
 export function useCsvExport(filter: EntryFilter): CsvExport {
@@ -27,34 +22,32 @@ export function useCsvExport(filter: EntryFilter): CsvExport {
   const {documentPicker, fileSystem, sharing} = useServices();
   const database = useDatabase();
   const showToast = useShowToast();
+  const today = useToday();
   const {progress, runWithProgress} = useProgress();
-  const [isExporting, setIsExporting] = useState(false);
-  const path = `${fileSystem.temporaryDirectory}/okatte-entries-${useToday()}.csv`;
 
-  const exportFile = useAppMutation(async (destination: Destination) => {
-    await runWithProgress(
+  function writeFile(): Promise<string> {
+    return runWithProgress(
       t('csvExport.progressTitle'),
       t('csvExport.steps', {returnObjects: true}),
       async onProgress =>
-        fileSystem.writeText(
-          path,
+        writeCsvFile(
+          fileSystem,
+          `okatte-entries-${today}.csv`,
           await exportLedgerCsv(database, filter, t, onProgress),
         ),
     );
-    if (destination === 'shareSheet') {
-      await sharing.shareFile(path, CSV_MIME_TYPE);
-    } else if (
-      (await documentPicker.saveFile(path, CSV_MIME_TYPE)) === 'saved'
-    ) {
-      showToast({message: t('csvExport.saved')});
-    }
-  }, 'errors.exportFailed');
-
-  async function startExport(destination: Destination): Promise<void> {
-    setIsExporting(true);
-    await exportFile(destination);
-    setIsExporting(false);
   }
 
-  return {progress, isExporting, startExport};
+  const saveCsv = useAppMutation(async () => {
+    const path = await writeFile();
+    const result = await documentPicker.saveFile(path, CSV_MIME_TYPE);
+    if (result === 'saved') showToast({message: t('csvExport.saved')});
+  }, 'errors.exportFailed');
+
+  const shareCsv = useAppMutation(async () => {
+    const path = await writeFile();
+    await sharing.shareFile(path, CSV_MIME_TYPE);
+  }, 'errors.exportFailed');
+
+  return {progress, saveCsv, shareCsv};
 }

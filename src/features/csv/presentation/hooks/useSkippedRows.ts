@@ -18,7 +18,7 @@ interface SkippedRows {
   /** The rows that the user can correct come first. */
   groups: SkipGroup[];
   selectedGroup: SkipGroup | undefined;
-  unreadRowCount: number;
+  invalidRowCount: number;
   selectReason(reason: SkipReason): void;
 }
 
@@ -37,7 +37,7 @@ export function useSkippedRows(skippedRows: SkippedFileRow[]): SkippedRows {
     groups,
     selectedGroup:
       groups.find(({reason}) => reason === selectedReason) ?? groups[0],
-    unreadRowCount: sumBy(
+    invalidRowCount: sumBy(
       ERROR_REASONS,
       reason => rowsByReason.get(reason)?.length ?? 0,
     ),

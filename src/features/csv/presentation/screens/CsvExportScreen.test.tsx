@@ -65,6 +65,15 @@ it('offers to add an entry when there is none', async () => {
   expect(screen.getByRole('button', {name: 'Add an entry'})).toBeOnTheScreen();
 });
 
+it('exports after the system has cleared the cache', async () => {
+  const {services} = await openExport(seedEntries);
+  await services.fileSystem.deletePath('/temporary');
+
+  await pressButton('Share');
+
+  expect(services.sharing.sharedFiles).toHaveLength(1);
+});
+
 it('reports a failed write', async () => {
   const {services} = await openExport(seedEntries);
   jest

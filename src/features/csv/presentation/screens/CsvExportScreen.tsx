@@ -1,14 +1,12 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
-  Button,
   Chip,
   ChipRow,
+  ExportButtons,
   ProgressOverlay,
   QueryContent,
   Screen,
@@ -29,37 +27,21 @@ export function CsvExportScreen({
   const {t, i18n} = useTranslation();
   const {scopes, selectedScope, filter, selectScope, getScopeLabel} =
     useExportScopes(route.params?.filter);
-  const {progress, isExporting, startExport} = useCsvExport(filter);
+  const {progress, saveCsv, shareCsv} = useCsvExport(filter);
   const summaryQuery = useDatabaseQuery(
     ['csvExportSummary', filter, i18n.language],
     database => getExportSummary(database, filter, t),
-  );
-
-  const footer = summaryQuery.data && (
-    <View className="flex-row gap-2">
-      <Button
-        className="flex-1"
-        variant="tonal"
-        icon={Share}
-        label={t('csvExport.share')}
-        disabled={isExporting}
-        onPress={() => startExport('shareSheet')}
-      />
-      <Button
-        className="flex-1"
-        icon={FolderDown}
-        label={t('csvExport.saveFile')}
-        disabled={isExporting}
-        onPress={() => startExport('file')}
-      />
-    </View>
   );
 
   return (
     <ProgressOverlay progress={progress}>
       <Screen
         header={<ScreenHeader title={t('csvExport.title')} />}
-        footer={footer}>
+        footer={
+          summaryQuery.data && (
+            <ExportButtons onShare={shareCsv} onSave={saveCsv} />
+          )
+        }>
         <View className="pb-3">
           <ChipRow>
             {scopes.map(scope => (
