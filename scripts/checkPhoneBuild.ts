@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import {checkAutolinking} from './phoneBuild/autolinking';
 import {checkBundles} from './phoneBuild/bundles';
+import {checkClassNames} from './phoneBuild/classNames';
 import {checkCodegen} from './phoneBuild/codegen';
 import {checkPermissions} from './phoneBuild/permissions';
 
@@ -15,6 +16,7 @@ const CHECKS: Record<string, Check> = {
   autolinking: checkAutolinking,
   permissions: checkPermissions,
   codegen: checkCodegen,
+  classNames: checkClassNames,
   bundles: checkBundles,
 };
 

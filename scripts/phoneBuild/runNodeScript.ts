@@ -13,13 +13,14 @@ const OFFLINE_ENVIRONMENT = {
 export function runNodeScript(
   modulePath: string,
   scriptArguments: string[],
+  environment: Record<string, string> = {},
 ): string {
   const {error, status, stdout, stderr} = spawnSync(
     process.execPath,
     [require.resolve(modulePath), ...scriptArguments],
     {
       encoding: 'utf8',
-      env: {...process.env, ...OFFLINE_ENVIRONMENT},
+      env: {...process.env, ...OFFLINE_ENVIRONMENT, ...environment},
       maxBuffer: MAX_OUTPUT_BYTES,
     },
   );
