@@ -52,9 +52,7 @@ test('first entries', async ({page, t, captureScreen}) => {
   await captureScreen('ledger-form-errors');
 
   await pressButtons(page, '999999999');
-  await page
-    .getByRole('combobox', {name: t('fields.category')})
-    .selectOption({label: t('defaultCategories.taxAndInsurance')});
+  await getRadio(page, t('defaultCategories.taxAndInsurance')).click();
   await page.getByRole('textbox', {name: t('common.note')}).fill(LONG_NAME);
   await captureScreen('ledger-form-note');
 
@@ -147,7 +145,7 @@ test('presets', async ({page, t, captureScreen}) => {
 });
 
 test('form on a medium screen', async ({page, t, captureScreen}) => {
-  await page.setViewportSize({width: 390, height: 844});
+  await page.setViewportSize({width: 360, height: 800});
   await openApp(page);
   await getButton(page, t('ledger.add')).click();
   await pressButtons(page, ['3', '00']);

@@ -49,6 +49,7 @@ export function CategoryField({
 
 interface PaymentFieldsProps extends ClassificationFieldProps {
   value: Payment;
+  hasIcons?: boolean;
   onChange(payment: Payment): void;
 }
 
@@ -56,6 +57,7 @@ interface PaymentFieldsProps extends ClassificationFieldProps {
 export function PaymentFields({
   entryOptions,
   value,
+  hasIcons = true,
   onChange,
   ...props
 }: PaymentFieldsProps): ReactNode {
@@ -74,7 +76,7 @@ export function PaymentFields({
     <>
       <SelectField
         label={t('fields.paymentMethod')}
-        icon={Banknote}
+        icon={hasIcons ? Banknote : undefined}
         options={methodOptions}
         value={paymentMethodId}
         onChange={id => onChange(selectPayment(entryOptions, id))}
@@ -82,7 +84,7 @@ export function PaymentFields({
       />
       <SelectField
         label={t('fields.account')}
-        icon={Wallet}
+        icon={hasIcons ? Wallet : undefined}
         options={[
           {value: null, label: t('fields.noAccount')},
           ...accountOptions,

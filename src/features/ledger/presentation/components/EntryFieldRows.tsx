@@ -2,7 +2,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {ControlledDateField, ControlledTextField} from '@/components/form';
 import {ReceiptAttachment} from '@/features/receipts/presentation/components/ReceiptAttachment';
@@ -12,6 +12,9 @@ import {getLatestRecordDate} from '@/utils/validation';
 import type {EntryOptions} from '../../domain/entryOptions';
 import type {EntryFormControl} from '../hooks/useEntryForm';
 import {PaymentFields, PurposeControl} from './ClassificationFields';
+
+/** In a narrower window, the icons would truncate `Bank transfer`. */
+const PAYMENT_ICONS_MIN_WIDTH = 390;
 
 export interface PaymentRowProps {
   control: EntryFormControl;
@@ -24,6 +27,7 @@ export function DateAndPaymentRow({
 }: PaymentRowProps): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
+  const {width, fontScale} = useWindowDimensions();
   const {field: methodField} = useController({
     control,
     name: 'paymentMethodId',
@@ -43,6 +47,7 @@ export function DateAndPaymentRow({
       <PaymentFields
         entryOptions={entryOptions}
         isLabelHidden
+        hasIcons={width >= PAYMENT_ICONS_MIN_WIDTH * fontScale}
         className="min-w-20 shrink grow"
         value={{
           paymentMethodId: methodField.value,

@@ -57,7 +57,7 @@ function BoundaryField({
   onChange,
 }: BoundaryFieldProps): ReactNode {
   return (
-    <Field label={label} className="flex-1">
+    <Field label={label} className="min-w-[48%] grow">
       <DateField
         label={label}
         isLabelHidden
@@ -74,7 +74,7 @@ export function DateRangeFields({
 }: PeriodFieldsProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <BoundaryField
         label={t('entryFilter.startDate')}
         value={period.startDate}
