@@ -34,11 +34,7 @@ async function openSetting(
   await pressButton(page, title);
 }
 
-test('accounts and fixed costs of the sample', async ({
-  page,
-  t,
-  captureScreen,
-}) => {
+test('accounts of the sample', async ({page, t, captureScreen}) => {
   await openApp(page, {sample: true});
   await openSetting(page, t, t('settings.accounts'));
   await page.getByText(t('accounts.totalBalance')).waitFor();
@@ -90,9 +86,12 @@ test('accounts and fixed costs of the sample', async ({
     .getByRole('combobox', {name: t('recordEditor.moveTo')})
     .selectOption('0');
   await pressButton(page, t('recordEditor.moveAndDelete'));
+  await page.getByText(t('accounts.totalBalance')).waitFor();
+});
 
-  await pressButton(page, t('common.back'));
-  await pressButton(page, t('settings.fixedCosts'));
+test('fixed costs of the sample', async ({page, t, captureScreen}) => {
+  await openApp(page, {sample: true});
+  await openSetting(page, t, t('settings.fixedCosts'));
   await page.getByText(t('fixedCosts.yearlyTotal')).waitFor();
   await captureScreen('accounts-fixed-list');
   await pressButton(page, RENT_ROW_PATTERN);

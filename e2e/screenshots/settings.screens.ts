@@ -1,3 +1,5 @@
+import {SETTINGS_STORAGE_KEY} from '@/store/settingsStore';
+
 import {answerSystemDialog, openApp, test} from '../support';
 
 test('settings', async ({page, t, captureScreen}) => {
@@ -30,4 +32,19 @@ test('lock', async ({page, t, captureScreen}) => {
 
   await page.getByRole('button', {name: t('common.retry')}).waitFor();
   await captureScreen('lock');
+});
+
+test('start-up error', async ({page, t, captureScreen}) => {
+  await page.addInitScript(failingKey => {
+    const {getItem} = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === failingKey) throw new Error('disk I/O error');
+      return getItem.call(this, key);
+    };
+  }, SETTINGS_STORAGE_KEY);
+
+  await openApp(page);
+
+  await page.getByText(t('errors.startupTitle')).waitFor();
+  await captureScreen('settings-startup-error');
 });

@@ -1,4 +1,5 @@
 import {formatCsv, type CsvRow} from '@/utils/csv';
+import {CSV_MIME_TYPE, writeCsvFile} from '@/utils/csvFile';
 
 import {useServices} from './ServicesContext';
 
@@ -9,10 +10,7 @@ export function useShareCsv(): (
 ) => Promise<void> {
   const {fileSystem, sharing} = useServices();
   return async (fileName, rows) => {
-    const path = `${fileSystem.temporaryDirectory}/${fileName}`;
-    // The operating system can clear the directory at any time.
-    await fileSystem.createDirectory(fileSystem.temporaryDirectory);
-    await fileSystem.writeText(path, formatCsv(rows));
-    await sharing.shareFile(path, 'text/csv');
+    const path = await writeCsvFile(fileSystem, fileName, formatCsv(rows));
+    await sharing.shareFile(path, CSV_MIME_TYPE);
   };
 }

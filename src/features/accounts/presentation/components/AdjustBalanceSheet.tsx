@@ -23,7 +23,9 @@ function AmountLine({label, value}: {label: string; value: string}): ReactNode {
       <Text variant="label" color="muted" className="shrink">
         {label}
       </Text>
-      <Text variant="bodyStrong">{value}</Text>
+      <Text variant="bodyStrong" className="shrink-0">
+        {value}
+      </Text>
     </View>
   );
 }

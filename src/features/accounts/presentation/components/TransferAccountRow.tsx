@@ -46,7 +46,7 @@ export function TransferAccountRow({
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {account?.name ?? t('common.choose')}
         </Text>
       </View>
