@@ -113,15 +113,18 @@ test('history', async ({page, t, captureScreen}) => {
   await captureScreen('ledger-no-results');
 });
 
-test('presets', async ({page, t, captureScreen}) => {
+test('presets', async ({page, t, hasLargeText, captureScreen}) => {
   await openApp(page, {sample: true});
   await getButton(page, t('ledger.add')).click();
   await pressButtons(page, [...'980', t('entryForm.keys.+'), ...'220']);
   await getRadio(page, t('defaultCategories.food')).click();
   await captureScreen('ledger-form');
-  await expect(
-    page.getByRole('textbox', {name: t('common.note')}),
-  ).toBeInViewport({ratio: 1});
+  // With large text, the fields scroll.
+  if (!hasLargeText) {
+    await expect(
+      page.getByRole('textbox', {name: t('common.note')}),
+    ).toBeInViewport({ratio: 1});
+  }
 
   await getButton(page, t('presets.saveAs')).click();
   await captureScreen('ledger-save-preset');
