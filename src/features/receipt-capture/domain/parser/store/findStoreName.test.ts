@@ -54,6 +54,48 @@ describe('the store name', () => {
     expect(findStoreName('手打ちそばの店', 'やぶ久')).toBe('やぶ久');
   });
 
+  it.each(['野菜 果物', '国産和牛・自家製コロッケ', 'スーパーマーケット'])(
+    'is not the description %s',
+    text => {
+      expect(findStoreName('まるよし', text)).toBe('まるよし');
+    },
+  );
+
+  it('can resemble a description when it is the only name', () => {
+    expect(findStoreName('新鮮館まるよし', '本町店')).toBe('新鮮館まるよし');
+  });
+
+  it.each(['年中無休', '年末年始の営業のご案内'])(
+    'is not the notice %s',
+    text => {
+      expect(findStoreName('まるよし', text)).toBe('まるよし');
+    },
+  );
+
+  it.each(['イトーヨーカドー本町店内', 'ルミネ立川 8F'])(
+    'is the tenant in %s',
+    text => {
+      expect(findStoreName('まるよし', text)).toBe('まるよし');
+    },
+  );
+
+  it('is not a romanized address', () => {
+    expect(findStoreName('Cafe Lumiere', 'Tokyo Shibuya 1-2-3')).toBe(
+      'Cafe Lumiere',
+    );
+  });
+
+  it('is the issuer above the address at the bottom', () => {
+    expect(
+      findStoreName(
+        '領収書',
+        '合計 ¥5,500',
+        '花よし 本町店',
+        '台東区上野1-2-3',
+      ),
+    ).toBe('花よし');
+  });
+
   it('is not the romanized form below the name', () => {
     expect(findStoreName('さくら屋', 'sakuraya')).toBe('さくら屋');
   });
