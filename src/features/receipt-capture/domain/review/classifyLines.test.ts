@@ -70,6 +70,10 @@ it.each([
   ['ＸＱＺ', 'xqz', 1],
   ['XQZ', 'QQZ', 0],
   ['牛乳', 'たまご', 0],
+  ['台所用洗剤', '洗剤', 1],
+  ['台所用洗剤', '洗濯洗剤', 0],
+  ['ボールペン', 'ノート', 0],
+  ['焼き鳥缶', '白桃の缶詰', 0],
 ])(
   'matches the line %s to the shopping item %s %i times',
   (lineName, itemName, expected) => {

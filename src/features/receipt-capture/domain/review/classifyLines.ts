@@ -66,15 +66,24 @@ function getValidOverride(
     : null;
 }
 
-/** Matches by `foodId`, which goods such as dish soap have too. An unknown name matches itself. */
+/** The shopping items that name the same food or goods as one of `lines`. */
 export function findCoveredShoppingItems(
   lines: ReviewLine[],
   {rules, shoppingItems}: ReviewContext,
 ): ShoppingItem[] {
-  function getProductKey({name}: {name: string}): string {
-    return estimateShelfLife(name, rules).foodId ?? normalizeText(name);
+  const foodKeys = new Set(lines.map(line => getFoodKey(line.name, rules)));
+  const lineNames = lines.map(line => normalizeText(line.name));
+
+  // 洗剤 is covered by 台所用洗剤. Food is exempt, because コーヒー牛乳 is not 牛乳.
+  function isGoodsInLineName(name: string): boolean {
+    return (
+      estimateShelfLife(name, rules).isFood === false &&
+      lineNames.some(lineName => lineName.includes(normalizeText(name)))
+    );
   }
 
-  const productKeys = new Set(lines.map(getProductKey));
-  return shoppingItems.filter(item => productKeys.has(getProductKey(item)));
+  return shoppingItems.filter(
+    ({name}) =>
+      foodKeys.has(getFoodKey(name, rules)) || isGoodsInLineName(name),
+  );
 }

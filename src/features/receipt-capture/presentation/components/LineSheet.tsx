@@ -118,19 +118,19 @@ export function LineSheet({
           onChange={bestBeforeField.onChange}
         />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {!isNew && (
           <Button
             label={t('receiptLines.remove')}
             variant="destructive"
-            className="flex-1"
+            className="grow"
             onPress={onRemove}
           />
         )}
         <Button
           label={t(isNew ? 'common.add' : 'common.done')}
-          className="flex-1"
-          onPress={() => submitLine()}
+          className="grow-[4]"
+          onPress={submitLine}
         />
       </View>
     </Sheet>

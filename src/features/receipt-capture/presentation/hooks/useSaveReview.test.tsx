@@ -30,7 +30,7 @@ function seedShoppingList(database) {
   return database.insertInto('shoppingItems').values(items).execute();
 }
 
-it('creates one expense and a fridge item for each food line', async () => {
+it('creates one expense for the total', async () => {
   const {database} = await renderReview(GROCERY_RECEIPT);
 
   await pressButton(SAVE_LABEL);
@@ -38,6 +38,13 @@ it('creates one expense and a fridge item for each food line', async () => {
   expect(
     await selectRows(database, 'entries', ['date', 'amount', 'note']),
   ).toEqual([{date: '2027-01-18', amount: 1_062, note: 'スーパーこもれび'}]);
+});
+
+it('creates a fridge item for each food line', async () => {
+  const {database} = await renderReview(GROCERY_RECEIPT);
+
+  await pressButton(SAVE_LABEL);
+
   expect(
     await selectRows(database, 'fridgeItems', ['name', 'price', 'bestBefore']),
   ).toEqual([

@@ -8,6 +8,7 @@ import {
   useShowToast,
 } from '@/providers/OverlayProvider';
 import {useUpdateSettings} from '@/providers/SettingsProvider';
+import {useToday} from '@/providers/TodayProvider';
 import {useDatabaseMutation} from '@/providers/useDatabaseMutation';
 import {formatYen} from '@/utils/money';
 
@@ -22,6 +23,7 @@ export function useSaveReview(): (
 ) => Promise<boolean> {
   const {t} = useTranslation();
   const {formatDate} = useDateFormatter();
+  const today = useToday();
   const database = useDatabase();
   const requestConfirmation = useRequestConfirmation();
   const showToast = useShowToast();
@@ -52,10 +54,14 @@ export function useSaveReview(): (
     if (!isSuccess) return false;
 
     const itemCount = changes.fridgeItems.length;
+    const expense =
+      review.date === today
+        ? formatYen(review.total)
+        : t('receiptReview.amountOnDate', formatReview(review));
     showToast({
       message: t(
         itemCount > 0 ? 'receiptReview.savedWithFridge' : 'receiptReview.saved',
-        {...formatReview(review), itemCount},
+        {expense, itemCount},
       ),
     });
     updateSettings({lastPaymentMethodId: review.payment.paymentMethodId});

@@ -23,6 +23,7 @@ export function ScanScreen(): ReactNode {
         {/* Unmounting stops the camera, and drops a photo that is still being stored. */}
         {isFocused && (
           <PhotoCapture
+            purpose="scan"
             onStored={openReview}
             secondaryAction={
               <Button

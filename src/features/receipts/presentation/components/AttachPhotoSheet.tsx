@@ -38,7 +38,7 @@ export function AttachPhotoSheet({
   return (
     <Sheet title={t('receiptAttachment.attach')} onClose={onClose}>
       <View style={{height: height * WINDOW_HEIGHT_RATIO}}>
-        <PhotoCapture onStored={attachImage} />
+        <PhotoCapture purpose="attach" onStored={attachImage} />
       </View>
     </Sheet>
   );

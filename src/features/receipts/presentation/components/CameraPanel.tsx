@@ -7,16 +7,20 @@ import type {CameraHandle} from '@/services/camera';
 
 import {useCameraPermission} from '../hooks/useCameraPermission';
 import {useIsAppVisible} from '../hooks/useIsAppVisible';
-import {CameraPrompt} from './CameraPrompt';
+import {CameraPrompt, type PhotoPurpose} from './CameraPrompt';
 import {Viewfinder} from './Viewfinder';
 
 interface CameraPanelProps {
+  purpose: PhotoPurpose;
   isBusy: boolean;
   onCapture(camera: CameraHandle): Promise<void>;
 }
 
 /** The viewfinder, or the reason that there is none. The camera is mounted only while visible. */
-export function CameraPanel(props: CameraPanelProps): ReactNode {
+export function CameraPanel({
+  purpose,
+  ...viewfinderProps
+}: CameraPanelProps): ReactNode {
   const {device} = useServices();
   const {permission, requestPermission} = useCameraPermission();
   const isAppVisible = useIsAppVisible();
@@ -26,16 +30,27 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
   useForegroundEffect(() => setIsUnavailable(false));
 
   if (permission === 'undetermined') {
-    return <CameraPrompt reason="undetermined" onAction={requestPermission} />;
+    return (
+      <CameraPrompt
+        purpose={purpose}
+        reason="undetermined"
+        onAction={requestPermission}
+      />
+    );
   }
   if (permission === 'denied') {
     return (
-      <CameraPrompt reason="denied" onAction={() => device.openSettings()} />
+      <CameraPrompt
+        purpose={purpose}
+        reason="denied"
+        onAction={() => device.openSettings()}
+      />
     );
   }
   if (isUnavailable) {
     return (
       <CameraPrompt
+        purpose={purpose}
         reason="unavailable"
         onAction={() => setIsUnavailable(false)}
       />
@@ -44,7 +59,10 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
   return (
     <View className="flex-1 overflow-hidden rounded-summary bg-surface-inverse">
       {permission === 'granted' && isAppVisible && (
-        <Viewfinder onUnavailable={() => setIsUnavailable(true)} {...props} />
+        <Viewfinder
+          onUnavailable={() => setIsUnavailable(true)}
+          {...viewfinderProps}
+        />
       )}
     </View>
   );

@@ -8,8 +8,10 @@ import {useServices} from '@/providers/ServicesContext';
 
 import {useReceiptPhoto} from '../hooks/useReceiptPhoto';
 import {CameraPanel} from './CameraPanel';
+import type {PhotoPurpose} from './CameraPrompt';
 
 interface PhotoCaptureProps {
+  purpose: PhotoPurpose;
   /** A second button, beside the one that picks a photo. */
   secondaryAction?: ReactNode;
   onStored(imageFileName: string): unknown;
@@ -17,6 +19,7 @@ interface PhotoCaptureProps {
 
 /** Takes or picks a receipt photo. Fills its parent. */
 export function PhotoCapture({
+  purpose,
   secondaryAction,
   onStored,
 }: PhotoCaptureProps): ReactNode {
@@ -30,7 +33,7 @@ export function PhotoCapture({
 
   return (
     <View className="flex-1 gap-3">
-      <CameraPanel isBusy={isBusy} onCapture={takePhoto} />
+      <CameraPanel purpose={purpose} isBusy={isBusy} onCapture={takePhoto} />
       {failure && (
         <Notice
           variant="error"

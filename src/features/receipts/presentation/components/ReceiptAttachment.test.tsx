@@ -43,6 +43,19 @@ it.each(['Take photo', 'Choose photo'])(
   },
 );
 
+it('says that an attached photo is only kept with the entry', async () => {
+  const {services} = await openEntry(database =>
+    createEntry(database, buildExpense()),
+  );
+  services.camera.permission = 'undetermined';
+
+  await pressButton('Attach a receipt');
+
+  expect(
+    screen.getByText('Keep the receipt with this entry'),
+  ).toBeOnTheScreen();
+});
+
 it('removes the photo from the entry', async () => {
   const {database} = await openViewer('receipt.jpg');
 
