@@ -1,4 +1,4 @@
-import {listContents, unzip, zip} from 'react-native-zip-archive';
+import {BEST_SPEED, listContents, unzip, zip} from 'react-native-zip-archive';
 
 import {archiver} from './archiver';
 
@@ -7,7 +7,7 @@ jest.mock('react-native-zip-archive');
 it('archives a directory', async () => {
   await archiver.createArchive('/export', '/backup.zip');
 
-  expect(zip).toHaveBeenCalledWith('/export', '/backup.zip');
+  expect(zip).toHaveBeenCalledWith('/export', '/backup.zip', BEST_SPEED);
 });
 
 it('lists entries with their uncompressed size', async () => {

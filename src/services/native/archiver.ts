@@ -1,4 +1,4 @@
-import {listContents, unzip, zip} from 'react-native-zip-archive';
+import {BEST_SPEED, listContents, unzip, zip} from 'react-native-zip-archive';
 
 import type {ArchiveEntry, Archiver} from '../archiver';
 
@@ -7,7 +7,8 @@ export const archiver: Archiver = {
     sourceDirectory: string,
     archivePath: string,
   ): Promise<void> {
-    await zip(sourceDirectory, archivePath);
+    // Photos do not compress, and the JSON grows by a tenth for less than half the time.
+    await zip(sourceDirectory, archivePath, BEST_SPEED);
   },
 
   async listEntries(archivePath: string): Promise<ArchiveEntry[]> {
