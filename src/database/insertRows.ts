@@ -1,5 +1,7 @@
 import type {InsertObject} from 'kysely';
 
+import {splitIntoBatches} from '@/utils/splitIntoBatches';
+
 import type {Database} from './database';
 import type {Tables} from './tables';
 
@@ -12,10 +14,7 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly InsertObject<Tables, Table>[],
 ): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    await database
-      .insertInto(table)
-      .values(rows.slice(offset, offset + ROWS_PER_STATEMENT))
-      .execute();
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    await database.insertInto(table).values(batch).execute();
   }
 }
