@@ -88,7 +88,6 @@ export function EntryList({
         }
         onEndReached={query.loadNextPage}
         onEndReachedThreshold={1.5}
-        keyboardDismissMode="on-drag"
         {...SCREEN_SCROLL_PROPS}
       />
     </ListItemsContext>
