@@ -6,6 +6,12 @@ import {useServices} from '@/providers/ServicesContext';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Matches `Expense`, which would break mid-word in a narrower segment. */
+const SINGLE_WORD_PATTERN = /^[A-Za-z]+$/;
+
+/** The segments share one row, so their labels grow less than body text. */
+const MAX_FONT_SCALE = 1.2;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -42,18 +48,22 @@ export function SegmentedControl<Value>({
       className={`flex-row rounded-control border border-border bg-surface ${className}`}>
       {options.map(option => {
         const isSelected = option.value === value;
+        const shrinkClass = SINGLE_WORD_PATTERN.test(option.label)
+          ? 'shrink-0'
+          : 'shrink';
         return (
           <Touchable
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className="min-h-11 shrink grow p-[3px]"
+            className={`min-h-11 grow p-[3px] ${shrinkClass}`}
             onPress={() => selectOption(option)}>
             <View
               className={`grow justify-center rounded-[9px] px-2 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
               <Text
                 variant="labelStrong"
                 color={isSelected ? 'on-primary' : 'text'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className="text-center">
                 {option.label}
               </Text>
