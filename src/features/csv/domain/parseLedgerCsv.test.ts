@@ -106,6 +106,16 @@ describe('rows', () => {
       '2026-01-05,Expense,300,Food,,,,milk, eggs',
       'columnCountMismatch',
     ],
+    [
+      'an unquoted thousands comma and no note cell',
+      '2026-01-05,Expense,1,200,Food,Cash,,Living',
+      'columnCountMismatch',
+    ],
+    [
+      'an unquoted six-digit amount and no note cell',
+      '2026-01-25,Income,250,000,Salary,Cash,,',
+      'columnCountMismatch',
+    ],
     ['a truncated end', '2026-01-05,Expense,12', 'columnCountMismatch'],
     ['no date', ',Expense,1200,Food,,,,', 'missingDate'],
     ['a total', '合計,,1200', 'total'],
