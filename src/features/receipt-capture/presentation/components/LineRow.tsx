@@ -33,41 +33,45 @@ export function LineRow({
   ];
 
   return (
-    <View className="flex-row items-center pr-1">
-      <Touchable
-        className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2 pl-3.5"
-        onPress={onPress}>
-        <Emoji name={line.estimate.icon} size={28} />
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {line.name}
-            {line.quantity !== 1 && (
-              <Text variant="label" color="muted">{` ×${line.quantity}`}</Text>
-            )}
-          </Text>
-          <Text variant="caption" color="muted">
-            {details.filter(Boolean).join(t('common.separator'))}
-          </Text>
-          {line.isAlreadyInFridge && (
-            <Badge
-              label={t('receiptLines.alreadyInFridge')}
-              color="amber"
-              className="mt-0.5 max-w-full self-start"
-            />
+    <>
+      <View className="flex-row items-center pr-1">
+        <Touchable
+          className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2 pl-3.5"
+          onPress={onPress}>
+          <Emoji name={line.estimate.icon} size={28} />
+          <View className="flex-1">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {line.name}
+              {line.quantity !== 1 && (
+                <Text
+                  variant="label"
+                  color="muted">{` ×${line.quantity}`}</Text>
+              )}
+            </Text>
+            <Text variant="caption" color="muted">
+              {details.filter(Boolean).join(t('common.separator'))}
+            </Text>
+          </View>
+          {line.amount !== null && (
+            <Text variant="bodyStrong">{formatYen(line.amount)}</Text>
           )}
-        </View>
-        {line.amount !== null && (
-          <Text variant="bodyStrong">{formatYen(line.amount)}</Text>
-        )}
-      </Touchable>
-      <Checkbox
-        label={t('common.labelWithValue', {
-          label: t('receiptLines.food'),
-          value: line.name,
-        })}
-        value={line.isChecked}
-        onChange={onChangeFood}
-      />
-    </View>
+        </Touchable>
+        <Checkbox
+          label={t('common.labelWithValue', {
+            label: t('receiptLines.food'),
+            value: line.name,
+          })}
+          value={line.isChecked}
+          onChange={onChangeFood}
+        />
+      </View>
+      {line.isAlreadyInFridge && (
+        <Badge
+          label={t('receiptLines.alreadyInFridge')}
+          color="amber"
+          className="-mt-1.5 mb-2 ml-[52px] self-start"
+        />
+      )}
+    </>
   );
 }

@@ -64,7 +64,7 @@ export function ReviewFields({
       />
       <PurposeControl
         value={purpose.value}
-        className="grow basis-1/2"
+        className="min-w-[50%] max-w-full grow"
         onChange={purpose.onChange}
       />
     </View>
