@@ -7,7 +7,9 @@ import type {EntryCursor, EntryPage, ListedEntry} from '../domain/entryList';
 import {selectFilteredEntries, type EntryQuery} from './entryFilterQuery';
 import {sumEntriesByDay} from './entryTotalsRepository';
 
-const PAGE_SIZE = 40;
+/** The first page only has to fill the screen. Larger ones then save queries while scrolling. */
+const FIRST_PAGE_SIZE = 40;
+const NEXT_PAGE_SIZE = 200;
 
 function startAfterCursor(
   query: EntryQuery,
@@ -18,7 +20,10 @@ function startAfterCursor(
   );
 }
 
-function listNewestEntries(query: EntryQuery): Promise<ListedEntry[]> {
+function listNewestEntries(
+  query: EntryQuery,
+  pageSize: number,
+): Promise<ListedEntry[]> {
   return query
     .innerJoin('categories', 'categories.id', 'entries.categoryId')
     .innerJoin('paymentMethods', 'paymentMethods.id', 'entries.paymentMethodId')
@@ -44,7 +49,7 @@ function listNewestEntries(query: EntryQuery): Promise<ListedEntry[]> {
     .orderBy('entries.date', 'desc')
     .orderBy('entries.createdAt', 'desc')
     .orderBy('entries.id', 'desc')
-    .limit(PAGE_SIZE)
+    .limit(pageSize)
     .execute();
 }
 
@@ -62,8 +67,10 @@ export async function getEntryPage(
     {...filter, endDate},
     matchingCategoryIds,
   );
+  const pageSize = cursor ? NEXT_PAGE_SIZE : FIRST_PAGE_SIZE;
   const entries = await listNewestEntries(
     cursor ? startAfterCursor(query, cursor) : query,
+    pageSize,
   );
   if (entries.length === 0) return {entries, dayTotals: [], nextCursor: null};
 
@@ -71,6 +78,6 @@ export async function getEntryPage(
   return {
     entries,
     dayTotals: await sumEntriesByDay(query.where('entries.date', 'in', dates)),
-    nextCursor: entries[PAGE_SIZE - 1] ?? null,
+    nextCursor: entries[pageSize - 1] ?? null,
   };
 }
