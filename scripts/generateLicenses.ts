@@ -1,41 +1,59 @@
-// Writes the About page's licence list from the installed runtime dependencies.
-import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+// Writes the About page's licence texts from the installed packages. It runs after each install.
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
+import {dirname, join} from 'node:path';
 
-import {dependencies} from '../package.json';
+import {groupBy} from '@/utils/collections';
 
 const OUTPUT_PATH = 'src/features/settings/data/licenses.json';
 
-/** Matches `LICENSE.md` and `LICENSE_FONT`. */
-const LICENSE_FILE_PATTERN = /^licen[sc]e/i;
+/** Matches `LICENSE.md` and `NOTICE`. */
+const LICENSE_FILE_PATTERN = /^(licen[sc]e|notice)/i;
 
-/** Matches `Copyright (c) 2015 Example Inc.` on a line of its own. */
-const COPYRIGHT_PATTERN = /^ *Copyright (\(c\)|©|\d).*$/gim;
-
-interface LicenseNotice {
+interface PackageLicense {
   name: string;
   license: string;
-  copyrights: string[];
+  text: string;
 }
 
-function readLicenseNotice(name: string): LicenseNotice {
-  const directory = join('node_modules', name);
-  const {license} = JSON.parse(
-    readFileSync(join(directory, 'package.json'), 'utf8'),
-  );
-  const copyrights = readdirSync(directory)
-    .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
-    .flatMap(
-      fileName =>
-        readFileSync(join(directory, fileName), 'utf8').match(
-          COPYRIGHT_PATTERN,
-        ) ?? [],
-    )
-    .map(line => line.trim());
-  return {name, license, copyrights};
+interface LockedPackage {
+  dev?: boolean;
+  license?: string;
 }
 
-writeFileSync(
-  OUTPUT_PATH,
-  JSON.stringify(Object.keys(dependencies).map(readLicenseNotice)),
+function readLicenseText(directory: string): string {
+  return readdirSync(directory, {withFileTypes: true})
+    .filter(entry => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
+    .map(entry => readFileSync(join(directory, entry.name), 'utf8').trim())
+    .join('\n\n');
+}
+
+/** The runtime dependencies, including transitive ones. */
+function listPackageLicenses(): PackageLicense[] {
+  const packages: Record<string, LockedPackage> = JSON.parse(
+    readFileSync('package-lock.json', 'utf8'),
+  ).packages;
+  return Object.entries(packages)
+    .filter(([directory, {dev}]) => !dev && existsSync(directory))
+    .map(([directory, {license = ''}]) => ({
+      name: directory.split('node_modules/').at(-1) ?? directory,
+      license,
+      text: readLicenseText(directory) || license,
+    }));
+}
+
+const notices = [...groupBy(listPackageLicenses(), ({text}) => text)].map(
+  ([text, group]) => ({
+    packageNames: [...new Set(group.map(({name}) => name))].join(', '),
+    license: group[0]?.license,
+    text,
+  }),
 );
+
+mkdirSync(dirname(OUTPUT_PATH), {recursive: true});
+writeFileSync(OUTPUT_PATH, JSON.stringify(notices));

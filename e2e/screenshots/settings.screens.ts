@@ -16,6 +16,9 @@ test('settings', async ({page, t, captureScreen}) => {
 
   await page.getByRole('button', {name: t('about.licenses')}).click();
   await captureScreen('settings-licenses');
+
+  await page.getByRole('button', {name: '@babel/core'}).click();
+  await captureScreen('settings-license-text');
 });
 
 test('lock', async ({page, t, captureScreen}) => {

@@ -1,26 +1,59 @@
-import type {ReactNode} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Card, ListRow, Screen, ScreenHeader, Text} from '@/components/ui';
+import {
+  CardSegment,
+  ListRow,
+  Screen,
+  SCREEN_SCROLL_PROPS,
+  ScreenHeader,
+  Sheet,
+  Text,
+} from '@/components/ui';
 
-import licenses from '../../data/licenses.json';
+// `npm ci` generates this file.
+import notices from '../../data/licenses.json';
+
+type LicenseNotice = (typeof notices)[number];
 
 export function LicensesScreen(): ReactNode {
   const {t} = useTranslation();
+  const [openNotice, setOpenNotice] = useState<LicenseNotice | null>(null);
+
   return (
-    <Screen header={<ScreenHeader title={t('about.licenses')} />}>
-      <Text variant="label" color="muted" className="px-1 pb-3">
-        {t('about.credits')}
-      </Text>
-      <Card className="py-1">
-        {licenses.map(({name, license, copyrights}) => (
-          <ListRow
-            key={name}
-            title={name}
-            subtitle={[license, ...copyrights].join('\n')}
-          />
-        ))}
-      </Card>
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t('about.licenses')} />}>
+      <FlashList
+        data={notices}
+        ListHeaderComponent={
+          <Text variant="label" color="muted" className="px-1 pb-3">
+            {t('about.credits')}
+          </Text>
+        }
+        renderItem={({item, index}) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === notices.length - 1}>
+            <ListRow
+              title={item.packageNames}
+              subtitle={item.license}
+              hasChevron
+              onPress={() => setOpenNotice(item)}
+            />
+          </CardSegment>
+        )}
+        {...SCREEN_SCROLL_PROPS}
+      />
+      {openNotice && (
+        <Sheet title={openNotice.license} onClose={() => setOpenNotice(null)}>
+          <Text variant="labelStrong">{openNotice.packageNames}</Text>
+          <Text variant="caption" color="muted">
+            {openNotice.text}
+          </Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -67,3 +67,13 @@ it('opens the privacy statement', async () => {
 
   expect(screen.getByText('Everything stays here')).toBeOnTheScreen();
 });
+
+it('shows the full text of a licence', async () => {
+  await renderSettings();
+  await pressButton('About Okatte');
+  await pressButton('Licences');
+
+  await pressButton(/@babel\/core/);
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
