@@ -39,3 +39,17 @@ window.addEventListener(
   },
   {capture: true},
 );
+
+// A browser scrolls a clipped view to reveal a field that gets focus while its sheet slides in.
+window.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  {capture: true},
+);

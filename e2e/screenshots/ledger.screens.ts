@@ -4,7 +4,14 @@ import {expect, openApp, test} from '../support';
 
 const LONG_NAME =
   'A very long name that uses all sixty characters of the field';
-const LONG_PRESS = {delay: 900};
+
+async function holdUntilSheetOpens(button: Locator): Promise<void> {
+  const page = button.page();
+  await button.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
 
 function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', {name, exact: true});
@@ -35,7 +42,7 @@ test('first entries', async ({page, t, captureScreen}) => {
   await page.getByText(t('ledger.emptyTitle')).waitFor();
   await captureScreen('ledger-empty');
 
-  await getButton(page, t('ledger.add')).click(LONG_PRESS);
+  await holdUntilSheetOpens(getButton(page, t('ledger.add')));
   await page.getByText(t('presets.emptyTitle')).waitFor();
   await captureScreen('ledger-no-presets');
   await getButton(page, t('common.close')).click();
@@ -136,7 +143,7 @@ test('presets', async ({page, t, hasLargeText, captureScreen}) => {
   await getButton(page, t('common.save')).click();
   await getButton(page, t('ledger.add')).waitFor();
   await expect(page.getByRole('alert')).toBeHidden();
-  await getButton(page, t('ledger.add')).click(LONG_PRESS);
+  await holdUntilSheetOpens(getButton(page, t('ledger.add')));
   await getButton(page, t('presets.manage')).waitFor();
   await captureScreen('ledger-quick-add');
 
