@@ -33,11 +33,11 @@ export function LineRow({
   ];
 
   return (
-    <>
-      <View className="flex-row items-center pr-1">
-        <Touchable
-          className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2 pl-3.5"
-          onPress={onPress}>
+    <View className="flex-row items-center pr-1">
+      <Touchable
+        className="min-h-14 flex-1 justify-center py-2 pl-3.5"
+        onPress={onPress}>
+        <View className="flex-row items-center gap-2.5">
           <Emoji name={line.estimate.icon} size={28} />
           <View className="flex-1">
             <Text variant="bodyStrong" numberOfLines={2}>
@@ -55,7 +55,17 @@ export function LineRow({
           {line.amount !== null && (
             <Text variant="bodyStrong">{formatYen(line.amount)}</Text>
           )}
-        </Touchable>
+        </View>
+        {line.isAlreadyInFridge && (
+          <Badge
+            label={t('receiptLines.alreadyInFridge')}
+            color="amber"
+            className="ml-[38px] mt-0.5 self-start"
+          />
+        )}
+      </Touchable>
+      {/* The padding offsets the badge, so that the checkbox stays level with the price. */}
+      <View className={line.isAlreadyInFridge ? 'pb-6' : 'pb-0'}>
         <Checkbox
           label={t('common.labelWithValue', {
             label: t('receiptLines.food'),
@@ -65,13 +75,6 @@ export function LineRow({
           onChange={onChangeFood}
         />
       </View>
-      {line.isAlreadyInFridge && (
-        <Badge
-          label={t('receiptLines.alreadyInFridge')}
-          color="amber"
-          className="-mt-1.5 mb-2 ml-[52px] self-start"
-        />
-      )}
-    </>
+    </View>
   );
 }
