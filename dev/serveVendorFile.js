@@ -4,6 +4,7 @@ const path = require('node:path');
 const VENDOR_MODULES = [
   '@tesseract.js-data/jpn/4.0.0_best_int/jpn.traineddata.gz',
   'sql.js/dist/sql-wasm-browser.wasm',
+  'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract.js/dist/worker.min.js',
 ];

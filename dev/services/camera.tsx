@@ -16,6 +16,7 @@ import type {FakeFileSystem} from '@test/fakes/fakeFileSystem';
 
 import {drawSampleReceipt, writeSampleReceipt} from '../sampleReceipt';
 import {showSystemDialog} from './systemDialog';
+import {loadTextReader} from './textReader';
 
 const PERMISSION_KEY = 'preview.cameraPermission';
 
@@ -30,7 +31,10 @@ export function createCamera(fileSystem: FakeFileSystem): Camera {
     const reportReady = useEffectEvent(() => onReady({hasTorch: true}));
 
     useImperativeHandle(ref, () => ({capturePhoto}), []);
-    useEffect(() => reportReady(), []);
+    useEffect(() => {
+      void loadTextReader();
+      reportReady();
+    }, []);
 
     return (
       <View aria-hidden style={styles.background}>
