@@ -1,7 +1,7 @@
 import {createInstance, type i18n, type ParseKeys} from 'i18next';
 
-import en from './locales/en';
-import ja from './locales/ja';
+import en from './locales/en.json';
+import ja from './locales/ja.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
 import {selectLanguage} from './createI18n';
-import en from './locales/en';
-import ja from './locales/ja';
+import en from './locales/en.json';
+import ja from './locales/ja.json';
 
 /** Matches `{{name}}`. The singular form may omit `{{count}}`. */
 const PLACEHOLDER_PATTERN = /\{\{(?!count\b)\w+/g;

@@ -29,7 +29,7 @@ export function useAppMutation<Args extends unknown[], Value>(
     mutationFn: (args: Args) => write(...args),
     onError: error =>
       showToast({
-        message: t(isDiskFullError(error) ? 'storage.full' : errorKey),
+        message: t(isDiskFullError(error) ? 'errors.storageFull' : errorKey),
         isError: true,
       }),
     onSettled: () => {

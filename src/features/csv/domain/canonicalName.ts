@@ -1,5 +1,5 @@
-import en from '@/i18n/locales/en';
-import ja from '@/i18n/locales/ja';
+import en from '@/i18n/locales/en.json';
+import ja from '@/i18n/locales/ja.json';
 import {normalizeText} from '@/utils/normalizeText';
 
 import {normalizeKeyword} from './parser/keywords';
