@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {getEmojiAssetId, type EmojiName} from '@/theme/emoji';
@@ -14,7 +14,10 @@ interface EmojiProps {
   size?: number;
 }
 
-export function Emoji({name, size = 24}: EmojiProps): ReactNode {
+export const Emoji = memo(function Emoji({
+  name,
+  size = 24,
+}: EmojiProps): ReactNode {
   return (
     <View aria-hidden>
       <Image
@@ -25,7 +28,7 @@ export function Emoji({name, size = 24}: EmojiProps): ReactNode {
       />
     </View>
   );
-}
+});
 
 interface EmojiCircleProps extends EmojiProps {
   color?: PaletteColor;

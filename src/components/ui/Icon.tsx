@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useTheme} from '@/providers/ThemeProvider';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative line icon. The control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -23,4 +23,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -11,6 +11,25 @@ import {Text} from './Text';
 
 const DELETE_THRESHOLD = 96;
 
+function DeleteAction(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View
+      aria-hidden
+      className="flex-1 flex-row items-center justify-end gap-2 bg-red-fill px-5">
+      <Icon icon={Trash} color="red" />
+      <Text variant="labelStrong" color="red">
+        {t('common.delete')}
+      </Text>
+    </View>
+  );
+}
+
+/** Swipeable renders the action again whenever this function's identity changes. */
+function renderDeleteAction(): ReactNode {
+  return <DeleteAction />;
+}
+
 interface SwipeToDeleteProps {
   /** Resets the swipe when a list recycles this row for another item. */
   itemId: string;
@@ -42,16 +61,7 @@ export function SwipeToDelete({
       // Leaves a drag to the right to the iOS back gesture.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       onSwipeableWillOpen={deleteItem}
-      renderRightActions={() => (
-        <View
-          aria-hidden
-          className="flex-1 flex-row items-center justify-end gap-2 bg-red-fill px-5">
-          <Icon icon={Trash} color="red" />
-          <Text variant="labelStrong" color="red">
-            {t('common.delete')}
-          </Text>
-        </View>
-      )}>
+      renderRightActions={renderDeleteAction}>
       <View className="bg-surface">
         {children({
           accessibilityActions: [{name: 'delete', label: t('common.delete')}],
