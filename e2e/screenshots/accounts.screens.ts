@@ -37,7 +37,7 @@ async function openSetting(
 test('accounts of the sample', async ({page, t, captureScreen}) => {
   await openApp(page, {sample: true});
   await openSetting(page, t, t('settings.accounts'));
-  await page.getByText(t('accounts.totalBalance')).waitFor();
+  await page.getByText(t('accounts.totalBalance'), {exact: true}).waitFor();
   await captureScreen('accounts-list');
 
   await pressButton(page, CARD_ROW_PATTERN);
@@ -86,7 +86,7 @@ test('accounts of the sample', async ({page, t, captureScreen}) => {
     .getByRole('combobox', {name: t('recordEditor.moveTo')})
     .selectOption('0');
   await pressButton(page, t('recordEditor.moveAndDelete'));
-  await page.getByText(t('accounts.totalBalance')).waitFor();
+  await page.getByText(t('accounts.totalBalance'), {exact: true}).waitFor();
 });
 
 test('fixed costs of the sample', async ({page, t, captureScreen}) => {
@@ -122,7 +122,7 @@ test('accounts and fixed costs from empty to the limits', async ({
     .getByRole('checkbox', {name: t('defaultPaymentMethods.bankTransfer')})
     .click();
   await pressButton(page, t('common.save'));
-  await page.getByText(t('accounts.totalBalance')).waitFor();
+  await page.getByText(t('accounts.totalBalance'), {exact: true}).waitFor();
   await captureScreen('accounts-list-limits');
   await pressRow(page, LONG_NAME);
   await page.getByText(t('accounts.noMovementsTitle')).waitFor();
