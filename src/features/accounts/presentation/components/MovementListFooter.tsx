@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -39,7 +40,7 @@ export function MovementListFooter({
           message={t('accounts.noMovementsMessage')}>
           <Button
             label={t('accounts.addEntry')}
-            variant="plain"
+            icon={Plus}
             onPress={() => navigate('EntryForm')}
           />
         </EmptyState>

@@ -48,9 +48,9 @@ export function LicensesScreen(): ReactNode {
       />
       {openNotice && (
         <Sheet title={openNotice.license} onClose={() => setOpenNotice(null)}>
-          <Text variant="labelStrong">{openNotice.packageNames}</Text>
+          <Text variant="label">{openNotice.text}</Text>
           <Text variant="caption" color="muted">
-            {openNotice.text}
+            {openNotice.packageNames}
           </Text>
         </Sheet>
       )}
