@@ -46,6 +46,7 @@ window.addEventListener(
   ({target}) => {
     if (
       target instanceof HTMLDivElement &&
+      target.scrollTop !== 0 &&
       getComputedStyle(target).overflowY === 'hidden'
     ) {
       target.scrollTop = 0;
