@@ -20,8 +20,8 @@ export function FilterTotalsCard({filter}: {filter: EntryFilter}): ReactNode {
   const {entryCount, spending, income} = totals;
   const isIncomeOnly = spending === 0 && income > 0;
   const caption = [
-    t('entryFilter.entryCount', {count: entryCount}),
     t(isIncomeOnly ? 'entryKinds.income' : 'ledger.spent'),
+    t('entryFilter.entryCount', {count: entryCount}),
   ].join(t('common.separator'));
 
   return (

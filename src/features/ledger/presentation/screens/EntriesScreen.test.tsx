@@ -32,7 +32,7 @@ async function filterByCategory(categoryName) {
 it('shows the count and the sum of the filtered entries', async () => {
   await filterByCategory('Food');
 
-  expect(screen.getByText('2 entries · Spent')).toBeOnTheScreen();
+  expect(screen.getByText('Spent · 2 entries')).toBeOnTheScreen();
   expect(screen.getByText('¥500')).toBeOnTheScreen();
 });
 
@@ -60,7 +60,7 @@ it('offers to clear filters that match nothing', async () => {
 
   await pressButton('Clear filters');
 
-  expect(screen.getByText('4 entries · Spent')).toBeOnTheScreen();
+  expect(screen.getByText('Spent · 4 entries')).toBeOnTheScreen();
 });
 
 it('searches all dates', async () => {
@@ -82,5 +82,5 @@ it('offers a new search after one that matches nothing', async () => {
   await advanceTime(150);
 
   expect(screen.getByRole('searchbox')).not.toHaveDisplayValue('coffee');
-  expect(screen.getByText('4 entries · Spent')).toBeOnTheScreen();
+  expect(screen.getByText('Spent · 4 entries')).toBeOnTheScreen();
 });

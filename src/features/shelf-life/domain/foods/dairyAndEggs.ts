@@ -19,7 +19,7 @@ export const DAIRY_AND_EGG_PRODUCTS: FoodRow[] = [
   ['greekYogurt', 14, 'fridge', 30, 'bowl', 'ギリシャヨーグルト|パルテノ|オイコス|greek yogurt|スキール|skyr|chobani'],
   ['yogurtDrink', 14, 'fridge', null, 'milk', '飲むヨーグルト|のむヨーグルト|ヨーグルトドリンク|ジョア|ラッシー|yogurt drink|kefir'],
   ['probioticDrink', 14, 'fridge', null, 'milk', '乳酸菌飲料|ヤクルト|ピルクル|ラブレ|マミー|ミルミル|probiotic drink|yakult|にゅうさんきん|Y1000'],
-  ['flavoredMilk', 10, 'fridge', null, 'milk', 'コーヒー牛乳|乳飲料|いちご牛乳|フルーツ牛乳|いちごオレ|バナナオレ|フルーツオレ|抹茶オレ|雪印コーヒー|flavored milk|chocolate milk|エッグノッグ|ミルクセーキ|eggnog|milkshake'],
+  ['flavoredMilk', 10, 'fridge', null, 'milk', 'コーヒー牛乳|乳飲料|いちご牛乳|フルーツ牛乳|いちごオレ|バナナオレ|フルーツオレ|抹茶オレ|雪印コーヒー|flavoured milk|flavored milk|chocolate milk|エッグノッグ|ミルクセーキ|eggnog|milkshake'],
   ['longLifeMilk', 60, 'pantry', null, 'milk', 'ロングライフ牛乳|LL牛乳|long-life milk'],
   ['slicedCheese', 90, 'fridge', null, 'cheese', 'スライスチーズ|とろけるスライス|sliced cheese|cheese slice|十勝スライス'],
   ['shreddedCheese', 30, 'fridge', 60, 'cheese', 'ピザ用チーズ|ピザチーズ|とろけるチーズ|シュレッドチーズ|ミックスチーズ|シュレッド|shredded cheese'],
