@@ -30,7 +30,7 @@ interface CaseResult {
 
 function listCasePaths(directory: string | undefined): string[] {
   if (directory === undefined || !existsSync(directory)) return [];
-  return readdirSync(directory)
+  return readdirSync(directory, {encoding: 'utf8', recursive: true})
     .filter(fileName => fileName.endsWith('.json'))
     .sort()
     .map(fileName => path.join(directory, fileName));
