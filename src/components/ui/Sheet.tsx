@@ -103,7 +103,7 @@ export function Sheet({
                   role="heading"
                   variant="heading"
                   numberOfLines={2}
-                  className="flex-1 py-1.5">
+                  className="my-1.5 flex-1">
                   {title}
                 </Text>
                 <IconButton
