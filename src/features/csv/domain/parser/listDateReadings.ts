@@ -1,3 +1,4 @@
+import {convertEraYear} from '../../../../utils/convertEraYear';
 import {
   addDaysToDate,
   buildIsoDate,
@@ -46,15 +47,6 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
   ' ',
 );
 
-const YEAR_BEFORE_REIWA = 2018;
-const YEAR_BEFORE_HEISEI = 1988;
-
-function convertEraYear(_match: string, era: string, year: string): string {
-  const yearOffset =
-    era === '令和' || era === 'r' ? YEAR_BEFORE_REIWA : YEAR_BEFORE_HEISEI;
-  return String(yearOffset + (year === '元' ? 1 : Number(year)));
-}
-
 /** A two-digit `year` is in this century. */
 function buildDate(year: string, month: string, day: string): IsoDate | null {
   const fullYear = year.length === 2 ? `20${year}` : year;
@@ -76,7 +68,9 @@ export function listDateReadings(value: string): DateReadings {
     .replace(WEEKDAY_PATTERN, '')
     .replace(LOCAL_TIME_PATTERN, '')
     .replace(UTC_MIDNIGHT_PATTERN, '')
-    .replace(ERA_YEAR_PATTERN, convertEraYear)
+    .replace(ERA_YEAR_PATTERN, (_match, era: string, eraYear: string) =>
+      String(convertEraYear(era, eraYear)),
+    )
     .replace(COMPACT_PATTERN, '$1-$2-$3');
 
   const [, first, second, third] = NUMERIC_PATTERN.exec(text) ?? [];

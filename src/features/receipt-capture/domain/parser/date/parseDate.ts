@@ -1,7 +1,6 @@
+import {convertEraYear} from '../../../../../utils/convertEraYear';
 import {buildIsoDate, type IsoDate} from '../../../../../utils/dates';
 
-const REIWA_YEAR_OFFSET = 2018;
-const HEISEI_YEAR_OFFSET = 1988;
 const CENTURY = 2000;
 const MONTH_NAMES = [
   'jan',
@@ -59,10 +58,13 @@ function listFullYearDates([year, month, day]: string[]): (IsoDate | null)[] {
   return [buildDate(Number(year), month, day)];
 }
 
-function listEraDates([era, year, month, day]: string[]): (IsoDate | null)[] {
-  const offset =
-    era === '平成' || era === 'H' ? HEISEI_YEAR_OFFSET : REIWA_YEAR_OFFSET;
-  return [buildDate(offset + (year === '元' ? 1 : Number(year)), month, day)];
+function listEraDates([
+  era = '',
+  year = '',
+  month,
+  day,
+]: string[]): (IsoDate | null)[] {
+  return [buildDate(convertEraYear(era, year), month, day)];
 }
 
 function listYearLastDates([
@@ -91,10 +93,14 @@ function listMonthNameDates([
 }
 
 /** `08` is Reiwa 8 rather than 2008; `26` is 2026 because Reiwa 26 is in the future. */
-function listShortYearDates([year, month, day]: string[]): (IsoDate | null)[] {
+function listShortYearDates([
+  year = '',
+  month,
+  day,
+]: string[]): (IsoDate | null)[] {
   if (Number(year) === 0) return [];
-  return [REIWA_YEAR_OFFSET, CENTURY].map(offset =>
-    buildDate(offset + Number(year), month, day),
+  return [convertEraYear('令和', year), CENTURY + Number(year)].map(fullYear =>
+    buildDate(fullYear, month, day),
   );
 }
 
